@@ -1,0 +1,18 @@
+export * from './balance';
+export * from './bounds';
+export * from './counts';
+export type * from './equilibrium';
+export * from './leastReflux';
+export * from './lines';
+export * from './measuredCurve';
+export * from './minimumReflux';
+export * from './mixture';
+export * from './model';
+export * from './operatingLines';
+export { withoutDust } from './precision';
+export * from './roots';
+export * from './solve';
+export * from './stepping';
+export * from './sweep';
+export * from './totalReflux';
+export type * from './types';

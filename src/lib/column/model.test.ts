@@ -1,0 +1,120 @@
+import fc from 'fast-check';
+
+import curves from '@test/cases/curves.json';
+import {
+  BENZENE_TOLUENE,
+  ETHANOL_COLUMN,
+  ETHANOL_WATER,
+  exerciseSpec,
+  forAll,
+  sampledTable,
+  TEXTBOOK,
+} from '@test/support/columns';
+import { near } from '@test/support/near';
+
+import {
+  boilingCurve,
+  MeasuredCurve,
+  minimumStages,
+  mixtureOf,
+  refluxForStages,
+  solveColumn,
+  stageCounts,
+  stepTotalReflux,
+} from '.';
+
+/** Ethanol–water turned about the other diagonal, which moves its tangent pinch to the bottom. */
+const MIRRORED = {
+  x: ETHANOL_WATER.y.map((y) => 1 - y).reverse(),
+  y: ETHANOL_WATER.x.map((x) => 1 - x).reverse(),
+};
+
+test.each(curves.cases)('$why', ({ spec, options, expected }) => {
+  expect(solveColumn(spec, options)).toMatchObject(near(expected, 1e-6));
+});
+
+describe('a table', () => {
+  test('of 41 points from α = 2.5 gives the counts of α = 2.5', () => {
+    const options = { table: sampledTable(2.5, 41) };
+    expect(solveColumn(TEXTBOOK, options).totalStages).toBeCloseTo(10.388, 2);
+    expect(minimumStages(TEXTBOOK, options)).toBeCloseTo(stepTotalReflux(TEXTBOOK).totalStages, 2);
+  });
+
+  test('needs no end points', () => {
+    const inner = { x: BENZENE_TOLUENE.x.slice(1, -1), y: BENZENE_TOLUENE.y.slice(1, -1) };
+    expect(solveColumn(TEXTBOOK, { table: inner })).toEqual(
+      solveColumn(TEXTBOOK, { table: BENZENE_TOLUENE })
+    );
+  });
+
+  test('is read in both directions, through its points', () => {
+    const curve = new MeasuredCurve(ETHANOL_WATER);
+    expect(ETHANOL_WATER.x.map((x) => curve.vapour(x))).toEqual(ETHANOL_WATER.y);
+    forAll(fc.integer({ min: 1, max: 999_999 }), (n) => {
+      expect(curve.liquid(mixtureOf(curve.vapour(n / 1e6))).light).toEqual(near(n / 1e6));
+    });
+  });
+
+  test('can pinch at a tangent in either section', () => {
+    const top = solveColumn(ETHANOL_COLUMN, { table: ETHANOL_WATER });
+    const bottom = solveColumn({ ...TEXTBOOK, zF: 0.7, xB: 0.12 }, { table: MIRRORED });
+    expect([top, bottom].map(({ limit }) => limit.tangentPinch.section)).toEqual(['rect', 'strip']);
+  });
+
+  test('has an Rmin at which the lines just clear the curve', () => {
+    const tables = fc.constantFrom(ETHANOL_WATER, MIRRORED, BENZENE_TOLUENE);
+    forAll(fc.tuple(exerciseSpec, tables), ([spec, table]) => {
+      const curve = new MeasuredCurve(table);
+      const { Rmin } = solveColumn(spec, { table });
+      fc.pre(Rmin > 0.01 && Rmin < 500);
+      const clears = (R) => {
+        const { lines, balance } = solveColumn({ ...spec, R }, { table });
+        const grid = Array.from(
+          { length: 801 },
+          (_, i) => spec.xB + ((spec.xD - spec.xB) * i) / 800
+        );
+        const isUnder = (x) =>
+          lines.rectSlope * x + lines.rectIntercept < curve.vapour(x) ||
+          lines.stripSlope * x + lines.stripIntercept < curve.vapour(x);
+        return balance.VsF > 0 && [lines.xInt, ...grid].every(isUnder);
+      };
+      expect([clears(Rmin * 0.999), clears(Rmin * 1.001)]).toEqual([false, true]);
+    });
+  });
+
+  test('cannot be stepped across its azeotrope', () => {
+    expect(new MeasuredCurve(ETHANOL_WATER).barrierWithin(0.02, 0.95)).toEqual(near(0.8943));
+    const beyond = { ...ETHANOL_COLUMN, xD: 0.95, R: 1000 };
+    expect(solveColumn(beyond, { table: ETHANOL_WATER }).status).toBe('insufficient');
+  });
+
+  test('gives temperatures only between the points that have them', () => {
+    const boilsAt = boilingCurve({ x: [0.2, 0.4, 0.6], y: [0.4, 0.6, 0.8], t: [100, 95, 90] });
+    expect([0.1, 0.3, 0.6].map(boilsAt)).toEqual([null, near(97.5), 90]);
+  });
+});
+
+describe('efficiency', () => {
+  test('of 1 changes nothing', () => {
+    forAll(exerciseSpec, (spec) => {
+      expect(solveColumn(spec, { murphree: 1 })).toEqual(solveColumn(spec));
+    });
+  });
+
+  test('below 1 still lets the least reflux keep within the stages asked for', () => {
+    const options = { murphree: 0.6 };
+    for (let stages = 12; stages < 40; stages += 0.7) {
+      const R = refluxForStages(TEXTBOOK, stages, options);
+      expect(solveColumn({ ...TEXTBOOK, R }, options).totalStages).toBeLessThanOrEqual(stages);
+      expect(solveColumn({ ...TEXTBOOK, R: R - 1e-8 }, options).totalStages).toBeGreaterThan(
+        stages
+      );
+    }
+  });
+
+  test('overall applies to the count less the reboiler and any partial condenser', () => {
+    expect(stageCounts(10.388, { overall: 0.6 }).actual.whole).toBe(16);
+    expect(stageCounts(10.388, { overall: 0.6, condenser: 'partial' }).actual.whole).toBe(14);
+    expect(stageCounts(0.8, { overall: 0.6 }).actual.whole).toBe(0);
+  });
+});

@@ -1,0 +1,92 @@
+import { columnBalance, productSplit, type Split } from './balance';
+import { PINCH_BAND } from './bounds';
+import type { Equilibrium } from './equilibrium';
+import { columnLines } from './lines';
+import { minimumReflux } from './minimumReflux';
+import { equilibriumOf } from './model';
+import { operatingLines, totalRefluxLines } from './operatingLines';
+import { DUST } from './precision';
+import { stepStages } from './stepping';
+import { minimumStages } from './totalReflux';
+import type {
+  Balance,
+  ColumnOptions,
+  Obstacle,
+  RefluxLimit,
+  Result,
+  Separation,
+  Spec,
+  Status,
+} from './types';
+
+/** All that does not depend on R, worked out once for any number of reflux ratios. */
+export interface Column {
+  separation: Separation;
+  options: ColumnOptions;
+  equilibrium: Equilibrium;
+  split: Split;
+  Rmin: number;
+  limit: RefluxLimit;
+  Nmin: number;
+}
+
+export function prepareColumn(separation: Separation, options: ColumnOptions = {}): Column {
+  const equilibrium = equilibriumOf(separation, options);
+  const split = productSplit(separation);
+  const { Rmin, limit } = minimumReflux(equilibrium, separation, split);
+  const Nmin = minimumStages(separation, options);
+  return { separation, options, equilibrium, split, Rmin, limit, Nmin };
+}
+
+const STATUS_OF: Record<Obstacle, Status> = {
+  noVapour: 'insufficient',
+  belowMinimum: 'insufficient',
+  atMinimum: 'pinch',
+  nearMinimum: 'pinch',
+  hardSeparation: 'pinch',
+};
+
+function refluxObstacle(R: number, Rmin: number, { VsF }: Balance): Obstacle | null {
+  const band = PINCH_BAND + DUST;
+  if (VsF <= 0) return 'noVapour';
+  if (R < Rmin * (1 - band)) return 'belowMinimum';
+  return R <= Rmin * (1 + band) ? 'atMinimum' : null;
+}
+
+/** Past the stage cap, more reflux helps only if total reflux stays within it. */
+function capObstacle({ equilibrium, separation, options }: Column): Obstacle {
+  const fewest = stepStages({ equilibrium, lines: totalRefluxLines(separation), options });
+  return fewest ? 'nearMinimum' : 'hardSeparation';
+}
+
+export function solveAtReflux(column: Column, R: number): Result {
+  const { equilibrium, options, Rmin } = column;
+  const { alpha, zF, xD, xB, q } = column.separation;
+  const spec = { alpha, zF, xD, xB, q, R };
+  const balance = columnBalance(spec, column.split);
+
+  const blocked = refluxObstacle(R, Rmin, balance);
+  const staircase = blocked
+    ? null
+    : stepStages({ equilibrium, lines: operatingLines(spec, balance), options });
+  const obstacle = staircase ? null : (blocked ?? capObstacle(column));
+
+  return {
+    status: obstacle ? STATUS_OF[obstacle] : 'feasible',
+    obstacle,
+    Rmin,
+    ratio: Rmin > 0 ? R / Rmin : null,
+    limit: column.limit,
+    Nmin: column.Nmin,
+    stages: staircase?.stages ?? [],
+    totalStages: staircase?.totalStages ?? null,
+    feedStage: staircase?.feedStage ?? null,
+    lines: columnLines(spec, balance),
+    balance,
+  };
+}
+
+/** The McCabe–Thiele construction for a specification that passed the input rules. */
+export function solveColumn(spec: Spec, options?: ColumnOptions): Result {
+  return solveAtReflux(prepareColumn(spec, options), spec.R);
+}
