@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import edges from '@test/cases/edges.json';
 import published from '@test/cases/published.json';

@@ -6,7 +6,7 @@ import { minimumReflux } from './minimumReflux';
 import { equilibriumOf } from './model';
 import { operatingLines, totalRefluxLines } from './operatingLines';
 import { DUST } from './precision';
-import { stepStages } from './stepping';
+import { type Cascade, stepStages } from './stepping';
 import { minimumStages } from './totalReflux';
 import type {
   Balance,
@@ -89,4 +89,10 @@ export function solveAtReflux(column: Column, R: number): Result {
 /** The McCabe–Thiele construction for a specification that passed the input rules. */
 export function solveColumn(spec: Spec, options?: ColumnOptions): Result {
   return solveAtReflux(prepareColumn(spec, options), spec.R);
+}
+
+/** What the staircase of a solved column with V′ > 0 runs between. */
+export function cascadeOf(spec: Spec, balance: Balance, options: ColumnOptions): Cascade {
+  const equilibrium = equilibriumOf(spec, options);
+  return { equilibrium, lines: operatingLines(spec, balance), options };
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { anySpec, exerciseSpec, forAll, NO_MINIMUM, TEXTBOOK } from '@test/support/columns';
 

@@ -1,0 +1,32 @@
+import { I18n } from 'i18n-js';
+
+import type { MessageValues, Translate } from '@/lib/text/message';
+import { notation } from '@/lib/text/notation';
+
+import { en } from './en';
+import type { KeysOf } from './types';
+import { zh } from './zh';
+
+export type MessageKey = KeysOf<typeof en>;
+
+export const LANGUAGES = ['zh', 'en'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+function translatorFor(locale: Language): Translate {
+  const i18n = new I18n({ [locale]: { zh, en }[locale] }, { locale, defaultLocale: locale });
+  const t: Translate = (text, values) =>
+    typeof text === 'string' ? i18n.t(text, values) : i18n.t(text.key, text.values);
+
+  // One pass, after the subscripts: a user's "%{title}" or "a_b" in a value stays as it is.
+  i18n.interpolate = (_, template, values: MessageValues) =>
+    notation(template).replace(/%\{(\w+)\}/g, (placeholder, name: string) => {
+      const value = values[name] ?? placeholder;
+      return typeof value === 'object' ? t(value) : String(value);
+    });
+  return t;
+}
+
+export const TRANSLATORS: Record<Language, Translate> = {
+  zh: translatorFor('zh'),
+  en: translatorFor('en'),
+};

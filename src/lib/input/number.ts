@@ -1,0 +1,50 @@
+import { TYPED_DECIMALS } from '../text/format';
+import { type Message, message } from '../text/message';
+
+/** What was read from a field, or what is wrong with it. */
+export type Reading<T> = { value: T; error?: undefined } | { value?: undefined; error: Message };
+
+/** Full-width forms, the Chinese full stop and the true minus sign, as their ASCII twins. */
+export function normaliseTyping(text: string): string {
+  return text.normalize('NFKC').replace(/。/g, '.').replace(/[−–]/g, '-').trim();
+}
+
+export interface TypedNumber {
+  value: number;
+  /** How many digits follow the decimal mark in the text. */
+  decimals: number;
+}
+
+const DECIMAL = /^[+-]?(?=\.?\d)\d*(?:\.(\d*))?$/;
+
+/** A plain decimal with a point or a comma. Null for anything else, such as 1e3 or nothing. */
+export function parseDecimal(text: string): TypedNumber | null {
+  const match = DECIMAL.exec(normaliseTyping(text).replace(',', '.'));
+  const value = Number(match?.[0]) + 0;
+  return match && Number.isFinite(value) ? { value, decimals: match[1]?.length ?? 0 } : null;
+}
+
+/** Says what is wrong with a number, if anything. */
+export type Rule = (value: number) => Message | null;
+
+export function readNumber(
+  text: string,
+  name: string | Message,
+  rule: Rule,
+  maxDecimals = TYPED_DECIMALS
+): Reading<number> {
+  if (text.trim() === '') return { error: message('input.empty', { name }) };
+  const typed = parseDecimal(text);
+  if (!typed) return { error: message('input.notNumber', { name }) };
+  if (typed.decimals > maxDecimals) {
+    return { error: message('input.tooManyDecimals', { name, max: maxDecimals }) };
+  }
+  const error = rule(typed.value);
+  return error ? { error } : { value: typed.value };
+}
+
+/** For the ± key, since decimal keypads have no minus. */
+export function flipSign(text: string): string {
+  const typed = normaliseTyping(text);
+  return typed.startsWith('-') ? typed.slice(1) : `-${typed.replace(/^\+/, '')}`;
+}

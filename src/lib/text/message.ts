@@ -1,0 +1,15 @@
+import type { MessageKey } from '@/i18n';
+
+export type MessageValues = Record<string, string | number | Message>;
+
+/** A sentence in no language yet. */
+export interface Message {
+  key: MessageKey;
+  values?: MessageValues;
+}
+
+export type Translate = (message: MessageKey | Message, values?: MessageValues) => string;
+
+export function message(key: MessageKey, values?: MessageValues): Message {
+  return { key, values };
+}

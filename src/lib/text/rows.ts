@@ -1,0 +1,19 @@
+import { plain } from './notation';
+
+export type Row = string | readonly string[];
+
+/** A spreadsheet runs a cell that starts with one of these, and a quote swallows later cells. */
+const ACTIVE_START = /^\s*[=+\-@"＝＋－＠]/;
+const NEGATIVE_NUMBER = /^-\d+(\.\d+)?$/;
+
+function cellText(cell: string): string {
+  const text = plain(cell)
+    .replace(/[\t\r\n]+/g, ' ')
+    .replace(/−(?=\d)/g, '-');
+  return ACTIVE_START.test(text) && !NEGATIVE_NUMBER.test(text) ? `'${text}` : text;
+}
+
+/** Lines of tab-separated cells, none of which a spreadsheet reads as a formula. */
+export function rowsToText(rows: readonly Row[]): string {
+  return rows.map((row) => [row].flat().map(cellText).join('\t')).join('\n');
+}

@@ -1,0 +1,10 @@
+import { lightFormat } from 'date-fns/lightFormat';
+
+/** Local time, in an order that reads the same in Chinese and English. */
+export function timeText(time: Date | string): string {
+  return lightFormat(time, 'yyyy-MM-dd HH:mm:ss');
+}
+
+export function dayText(time: Date): string {
+  return lightFormat(time, 'yyyy-MM-dd');
+}

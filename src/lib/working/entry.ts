@@ -1,0 +1,101 @@
+import type { MessageKey } from '@/i18n';
+
+import { formatQuantity, isQuantity, type Quantity, symbolOf, unitOf } from '../quantities';
+import { asTyped, decimal } from '../text/format';
+import { type Message, message, type MessageValues } from '../text/message';
+import { notation } from '../text/notation';
+import { type Expression, parseExpression } from './expression';
+import { flatten, joined, type Piece, typeset } from './typeset';
+
+/** A number as the working shows it. */
+export interface Term {
+  symbol: string;
+  value: number;
+  text: string;
+  unit?: string;
+}
+
+/** The terms of a formula, by its variables' names. */
+export type Terms = Partial<Record<string, Term>>;
+
+/** `result` is the engine's number. The formula explains it and never computes it. */
+export interface Step {
+  kind: 'step';
+  title?: Message;
+  formula: Expression;
+  terms: Terms;
+  result: Term;
+}
+
+/** One item of working. Cards, copied text and screen readers all render these. */
+export type Entry =
+  | Step
+  | { kind: 'statement'; title?: Message; lines: Piece[][] }
+  | { kind: 'remark'; text: Message };
+
+export interface Working {
+  title: Message;
+  entries: Entry[];
+}
+
+export function term(symbol: string, value: number, format = decimal): Term {
+  return { symbol: notation(symbol), value, text: format(value) };
+}
+
+export function quantityTerm(quantity: Quantity, value: number): Term {
+  const text = formatQuantity(quantity, value);
+  return { symbol: symbolOf(quantity), value, text, unit: unitOf(quantity) };
+}
+
+/** An input, with the digits it was typed with: 2.5, not 2.5000. */
+export function inputTerm(quantity: Quantity, value: number): Term {
+  const usual = quantityTerm(quantity, value);
+  return { ...usual, text: asTyped(value) ?? usual.text };
+}
+
+/** A term for each quantity of `values` that has a number. */
+export function termsOf(values: object, toTerm = quantityTerm): Terms {
+  const terms: Terms = {};
+  for (const [name, value] of Object.entries(values)) {
+    if (isQuantity(name) && typeof value === 'number') terms[name] = toTerm(name, value);
+  }
+  return terms;
+}
+
+export function amountText({ text, unit }: Term): string {
+  return unit ? `${text} ${unit}` : text;
+}
+
+export function equalityText(shown: Term): string {
+  return `${shown.symbol} = ${amountText(shown)}`;
+}
+
+type Title = MessageKey | Message | null;
+
+function titleOf(title: Title): Message | undefined {
+  return typeof title === 'string' ? message(title) : (title ?? undefined);
+}
+
+export function step(title: Title, result: Term, formula: string, terms: Terms): Step {
+  return { kind: 'step', title: titleOf(title), formula: parseExpression(formula), terms, result };
+}
+
+export function statement(title: Title, ...lines: (string | Piece[])[]): Entry {
+  return { kind: 'statement', title: titleOf(title), lines: lines.map((line) => joined(line)) };
+}
+
+export function remark(text: MessageKey | Message, values?: MessageValues): Entry {
+  return { kind: 'remark', text: typeof text === 'string' ? message(text, values) : text };
+}
+
+/** What follows each equals sign of a step: the symbols, the numbers put in, and the result. */
+export function sidesOf({ formula, terms, result }: Step): Piece[][] {
+  const symbols = typeset(formula, (name) => terms[name]?.symbol ?? name, '·');
+  const numbers = typeset(formula, (name) => terms[name]?.text ?? name, ' × ');
+  const amount = [amountText(result)];
+  return typeof formula === 'object' ? [symbols, numbers, amount] : [symbols, amount];
+}
+
+export function stepText(shown: Step): string {
+  return [shown.result.symbol, ...sidesOf(shown).map(flatten)].join(' = ');
+}

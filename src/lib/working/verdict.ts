@@ -1,0 +1,63 @@
+import type { Calculation } from '../calculation';
+import { type ColumnOptions, MAX_REFLUX, MAX_STAGES, stageCounts } from '../column';
+import { decimal, refluxRatio } from '../text/format';
+import { type Message, message } from '../text/message';
+
+/** R/Rmin as a figure, or in words when Rmin is 0. */
+export function ratioMessage(ratio: number | null): Message {
+  return ratio === null
+    ? message('result.ratioUnbounded')
+    : message('result.ratio', { ratio: refluxRatio(ratio) });
+}
+
+/** The whole counts, each saying what it includes. */
+export function countMessages(totalStages: number, options: ColumnOptions): Message[] {
+  const { actual, ...counts } = stageCounts(totalStages, options);
+  return [
+    message(`result.counts.${options.condenser ?? 'total'}`, counts),
+    ...(actual ? [message('result.actualTrays', { trays: actual.whole })] : []),
+  ];
+}
+
+/** Why there is no staircase, and then what to change. Empty when there is one. */
+export function obstacleMessages({ result }: Calculation): Message[] {
+  const { obstacle, Rmin, Nmin } = result;
+  if (!obstacle) return [];
+  const values = { Rmin: decimal(Rmin), Nmin: decimal(Nmin), cap: MAX_STAGES, max: MAX_REFLUX };
+  let remedy: 'raiseAbove' | 'raise' | 'ease' | 'outOfRange' = 'raiseAbove';
+  if (obstacle === 'hardSeparation') remedy = 'ease';
+  else if (Rmin >= MAX_REFLUX) remedy = 'outOfRange';
+  else if (obstacle === 'nearMinimum') remedy = 'raise';
+  return [
+    message(`result.obstacle.${obstacle}`, values),
+    message(`result.remedy.${remedy}`, values),
+  ];
+}
+
+/** Each option that is on. Empty for the default model. */
+export function optionMessages({ table, murphree, overall, condenser }: ColumnOptions): Message[] {
+  const named: Message[] = [];
+  if (table) {
+    const { name = '', x } = table;
+    named.push(message(name ? 'option.namedTable' : 'option.table', { name, points: x.length }));
+  }
+  if (murphree) named.push(message('option.murphree', { value: murphree }));
+  if (overall) named.push(message('option.overall', { value: overall }));
+  if (condenser === 'partial') named.push(message('option.partialCondenser'));
+  return named;
+}
+
+/** Everything that the model assumes, the defaults included. */
+export function assumptionMessages(options: ColumnOptions): Message[] {
+  return [
+    ...(options.table ? [] : [message('option.constantAlpha')]),
+    message('option.constantOverflow'),
+    ...(options.condenser === 'partial' ? [] : [message('option.totalCondenser')]),
+    ...optionMessages(options),
+  ];
+}
+
+/** What the stepped count is of: Murphree steps are real trays, and all others are theoretical. */
+export function countName({ murphree = 1 }: ColumnOptions): Message {
+  return message(murphree < 1 ? 'result.stages.real' : 'result.stages.theoretical');
+}
