@@ -1,0 +1,50 @@
+import type { Point } from '../column';
+import { type Frame, toPixel } from './frame';
+import type { LabelMark, Side } from './marks';
+import { type SceneText, TEXT_SIZE, textWidth } from './scene';
+import { contains, type Viewport } from './viewport';
+
+const CLEARANCE = 2;
+
+function boxBeside({ x, y }: Point, side: Side, width: number): Viewport {
+  const gap = side.length === 1 ? 6 : 2;
+  const start = (centre: number, extent: number, before: string, after: string) => {
+    if (side.includes(before)) return centre - gap - extent;
+    return side.includes(after) ? centre + gap : centre - extent / 2;
+  };
+  const x0 = start(x, width, 'w', 'e');
+  const y0 = start(y, TEXT_SIZE, 'n', 's');
+  return { x0, x1: x0 + width, y0, y1: y0 + TEXT_SIZE };
+}
+
+function overlap(a: Viewport, b: Viewport): boolean {
+  return (
+    a.x0 < b.x1 + CLEARANCE &&
+    b.x0 < a.x1 + CLEARANCE &&
+    a.y0 < b.y1 + CLEARANCE &&
+    b.y0 < a.y1 + CLEARANCE
+  );
+}
+
+/** Places each label that fits without touching an axis or an earlier label. */
+export function placeLabels(labels: readonly LabelMark[], frame: Frame): SceneText[] {
+  const { area } = frame;
+  const taken: Viewport[] = [];
+  const fits = (box: Viewport) =>
+    box.x0 >= area.x0 - CLEARANCE &&
+    box.x1 <= frame.width &&
+    box.y0 >= 0 &&
+    box.y1 <= area.y1 - 1 &&
+    !taken.some((other) => overlap(box, other));
+
+  return labels.flatMap(({ at, text, pen, sides }): SceneText[] => {
+    if (!contains(frame.view, at)) return [];
+    const pixel = toPixel(frame, at);
+    const width = textWidth(text);
+    const box = sides.map((side) => boxBeside(pixel, side, width)).find(fits);
+    if (!box) return [];
+    taken.push(box);
+    const x = (box.x0 + box.x1) / 2;
+    return [{ text, pen, x, y: box.y1 - 2, anchor: 'middle', size: TEXT_SIZE }];
+  });
+}

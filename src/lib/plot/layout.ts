@@ -1,0 +1,55 @@
+import { type Frame, toPixel } from './frame';
+import { placeLabels } from './labels';
+import type { Mark } from './marks';
+import { boxPath, figurePath, PAINT_OF, segmentPath } from './paths';
+import { type Scene, type ScenePath, type SceneText, TEXT_SIZE, textWidth } from './scene';
+
+/** A chart before it has a size or a viewport. */
+export interface Diagram {
+  marks: Mark[];
+  xName: string;
+  yName: string;
+  /** The chart in words, for screen readers. */
+  description: string;
+}
+
+function axesScene(frame: Frame, { xName, yName }: Diagram): Pick<Scene, 'paths' | 'texts'> {
+  const { area, view } = frame;
+  const style = { pen: 'frame', size: TEXT_SIZE, anchor: 'middle' } as const;
+  const texts: SceneText[] = [
+    { ...style, text: xName, x: (area.x0 + area.x1) / 2, y: frame.height - 5 },
+    { ...style, text: yName, x: TEXT_SIZE, y: (area.y0 + area.y1) / 2, upright: true },
+  ];
+  let grid = '';
+  for (const { value, text } of frame.xTicks) {
+    const { x } = toPixel(frame, { x: value, y: view.y0 });
+    grid += segmentPath({ x, y: area.y0 }, { x, y: area.y1 + 3 });
+    if (x + textWidth(text) / 2 <= frame.width) texts.push({ ...style, text, x, y: area.y1 + 15 });
+  }
+  for (const { value, text } of frame.yTicks) {
+    const { y } = toPixel(frame, { x: view.x0, y: value });
+    grid += segmentPath({ x: area.x0 - 3, y }, { x: area.x1, y });
+    texts.push({ ...style, text, x: area.x0 - 5, y: y + 4, anchor: 'end' });
+  }
+  const paths: ScenePath[] = [
+    { d: grid, pen: 'grid', paint: 'stroke' },
+    { d: boxPath(area), pen: 'frame', paint: 'stroke' },
+  ];
+  return { paths, texts };
+}
+
+export function diagramScene(diagram: Diagram, frame: Frame): Scene {
+  const axes = axesScene(frame, diagram);
+  const figures = diagram.marks.flatMap((mark) => {
+    if (mark.shape === 'label') return [];
+    const d = figurePath(mark, frame);
+    return d ? [{ d, pen: mark.pen, paint: PAINT_OF[mark.shape], id: mark.id }] : [];
+  });
+  const labels = diagram.marks.filter((mark) => mark.shape === 'label');
+  return {
+    width: frame.width,
+    height: frame.height,
+    paths: [...axes.paths, ...figures],
+    texts: [...axes.texts, ...placeLabels(labels, frame)],
+  };
+}

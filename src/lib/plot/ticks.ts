@@ -1,0 +1,19 @@
+import { fixed } from '../text/format';
+
+export interface Tick {
+  value: number;
+  text: string;
+}
+
+/** Multiples of 1, 2 or 5 times a power of ten, with at most `intervals` gaps from low to high. */
+export function ticksBetween(low: number, high: number, intervals: number): Tick[] {
+  const rough = (high - low) / Math.max(1, intervals);
+  const power = 10 ** Math.floor(Math.log10(rough));
+  const step = power * ([1, 2, 5].find((m) => m * power >= rough * (1 - 1e-9)) ?? 10);
+  const decimals = Math.max(0, -Math.floor(Math.log10(step) + 1e-9));
+  const ticks: Tick[] = [];
+  for (let i = Math.ceil(low / step - 1e-3); i <= high / step + 1e-3; i++) {
+    ticks.push({ value: i * step, text: fixed(i * step, decimals) });
+  }
+  return ticks;
+}
