@@ -1,0 +1,67 @@
+/** Cuts the shipped fonts down to the characters and icons that the app uses. */
+import { readFileSync, writeFileSync } from 'node:fs';
+
+import feather from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Feather.json';
+import subsetFont from 'subset-font';
+
+import { FACES, phoneFile, usedCharacters, webFile } from './faces';
+
+const ICONS: (keyof typeof feather)[] = [
+  'alert-circle',
+  'alert-triangle',
+  'archive',
+  'arrow-left',
+  'arrow-right',
+  'book-open',
+  'check',
+  'check-circle',
+  'check-square',
+  'chevron-down',
+  'chevron-right',
+  'chevron-up',
+  'columns',
+  'copy',
+  'corner-down-right',
+  'download',
+  'edit-2',
+  'edit-3',
+  'eye',
+  'eye-off',
+  'file-text',
+  'git-branch',
+  'info',
+  'more-horizontal',
+  'plus',
+  'save',
+  'share',
+  'sliders',
+  'star',
+  'trash-2',
+  'trending-down',
+  'upload',
+  'x',
+  'x-octagon',
+  'zoom-in',
+  'zoom-out',
+];
+
+async function cut(source: string, characters: string, target: string) {
+  const targetFormat = target.endsWith('.woff2') ? 'woff2' : 'sfnt';
+  writeFileSync(target, await subsetFont(readFileSync(source), characters, { targetFormat }));
+}
+
+async function main() {
+  const characters = usedCharacters().join('');
+  for (const { name, source, phoneOnly } of FACES) {
+    await cut(source, characters, phoneFile(name));
+    if (!phoneOnly) await cut(source, characters, webFile(name));
+  }
+
+  const glyphs = Object.fromEntries(ICONS.map((name) => [name, feather[name]]));
+  const icons =
+    require.resolve('@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Feather.ttf');
+  await cut(icons, String.fromCodePoint(...Object.values(glyphs)), phoneFile('icons'));
+  writeFileSync('assets/fonts/icons.json', `${JSON.stringify(glyphs, null, 2)}\n`);
+}
+
+void main();

@@ -1,0 +1,31 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+const google = (family: string, file: string) =>
+  require.resolve(`@expo-google-fonts/${family}/${file.split('_')[1]}/${file}.ttf`);
+
+/**
+ * The shipped fonts, by file name. The web goes without bold Chinese: browsers embolden the regular
+ * face well enough, and the file would add a quarter to a first visit.
+ */
+export const FACES = [
+  { name: 'heading', source: google('bricolage-grotesque', 'BricolageGrotesque_700Bold') },
+  { name: 'text', source: google('nunito-sans', 'NunitoSans_400Regular') },
+  { name: 'text-bold', source: google('nunito-sans', 'NunitoSans_700Bold') },
+  { name: 'number', source: google('space-grotesk', 'SpaceGrotesk_500Medium') },
+  { name: 'number-bold', source: google('space-grotesk', 'SpaceGrotesk_700Bold') },
+  { name: 'chinese', source: google('noto-sans-sc', 'NotoSansSC_400Regular') },
+  { name: 'chinese-bold', source: google('noto-sans-sc', 'NotoSansSC_700Bold'), phoneOnly: true },
+];
+
+export const phoneFile = (name: string) => `assets/fonts/${name}.ttf`;
+export const webFile = (name: string) => `public/fonts/${name}.woff2`;
+
+/** Printable ASCII, and every character in the app's source outside comments. */
+export function usedCharacters(): string[] {
+  const ascii = Array.from({ length: 95 }, (_, i) => String.fromCharCode(32 + i));
+  const source = readdirSync('src', { recursive: true, encoding: 'utf8' })
+    .filter((path) => /(?<!\.test)\.tsx?$/.test(path))
+    .map((path) => readFileSync(join('src', path), 'utf8').replace(/^\s*(\/\/|\/?\*).*|\n/gm, ''));
+  return [...new Set([...ascii, ...source.join('')])].sort();
+}

@@ -1,0 +1,79 @@
+import Constants from 'expo-constants';
+
+import { useTranslate } from '@/hooks/useTranslate';
+import { Card } from '@/ui/Card';
+import { Columns } from '@/ui/Columns';
+import { Disclosure } from '@/ui/Disclosure';
+import { Row, Stack } from '@/ui/Flex';
+import { Mascot } from '@/ui/Mascot';
+import { Screen } from '@/ui/Screen';
+import { Heading, Text } from '@/ui/Text';
+
+import { LICENCES } from './licences';
+import { SettingsCard } from './SettingsCard';
+
+function Topic({ title, text }: { title: string; text: string }) {
+  return (
+    <Stack gap="none">
+      <Text variant="strong">{title}</Text>
+      <Text variant="small" tone="soft">
+        {text}
+      </Text>
+    </Stack>
+  );
+}
+
+function TheApp() {
+  const t = useTranslate();
+  return (
+    <>
+      <Card>
+        <Row wrap gap="base">
+          <Mascot size={72} />
+          <Stack gap="none">
+            <Heading variant="title">{t('common.appName')}</Heading>
+            <Text variant="small" tone="soft" testID="version">
+              {t('about.version', { version: Constants.expoConfig?.version ?? '' })}
+            </Text>
+          </Stack>
+        </Row>
+        <Text>{t('about.tagline') + t('common.space') + t('about.privacy')}</Text>
+      </Card>
+      <SettingsCard />
+      <Card title={t('about.disclaimer')}>
+        <Text>{t('about.disclaimerText')}</Text>
+      </Card>
+    </>
+  );
+}
+
+function TheMethod() {
+  const t = useTranslate();
+  return (
+    <>
+      <Card title={t('about.assumptions')}>
+        <Text>{t('about.assumptionsText')}</Text>
+        <Text>{t('about.symbols')}</Text>
+      </Card>
+      <Card title={t('about.counting')}>
+        <Text>{t('about.countingText')}</Text>
+        <Text>{t('about.fractionText')}</Text>
+      </Card>
+      <Disclosure title={t('about.licences')} testID="licences">
+        <Text>{t('about.licencesText')}</Text>
+        {LICENCES.map(({ licence, works }) => (
+          <Topic key={licence} title={licence} text={works} />
+        ))}
+      </Disclosure>
+    </>
+  );
+}
+
+export function AboutScreen() {
+  const t = useTranslate();
+  return (
+    <Screen title={t('tab.about')}>
+      <Columns first={<TheApp />} second={<TheMethod />} />
+    </Screen>
+  );
+}

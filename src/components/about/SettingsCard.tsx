@@ -1,0 +1,36 @@
+import { useTranslate } from '@/hooks/useTranslate';
+import { APPEARANCES, changeSettings, LANGUAGE_CHOICES, useSettings } from '@/state/settings';
+import { Card } from '@/ui/Card';
+import { Choice } from '@/ui/Choice';
+import { Text } from '@/ui/Text';
+
+export function SettingsCard() {
+  const t = useTranslate();
+  const settings = useSettings();
+  return (
+    <Card title={t('about.settings')}>
+      <Text variant="label" tone="soft">
+        {t('about.language')}
+      </Text>
+      <Choice
+        name="language"
+        label={t('about.language')}
+        options={LANGUAGE_CHOICES}
+        textOf={(language) => t(`about.languages.${language}`)}
+        chosen={settings.language}
+        onChoose={(language) => changeSettings({ language })}
+      />
+      <Text variant="label" tone="soft">
+        {t('about.appearance')}
+      </Text>
+      <Choice
+        name="appearance"
+        label={t('about.appearance')}
+        options={APPEARANCES}
+        textOf={(appearance) => t(`about.appearances.${appearance}`)}
+        chosen={settings.appearance}
+        onChoose={(appearance) => changeSettings({ appearance })}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
+import type { Point } from '@/lib/column';
+import { type Frame, frameOf } from '@/lib/plot/frame';
+import type { Diagram } from '@/lib/plot/layout';
+import { UNIT_SQUARE, type Viewport } from '@/lib/plot/viewport';
+import { Stack } from '@/ui/Flex';
+
+import { Legend, Plot } from './Plot';
+import { PlotGestures } from './PlotGestures';
+
+interface Props {
+  diagram: Diagram;
+  view?: Viewport;
+  /** Height over width. */
+  shape?: number;
+  maxWidth?: number;
+  onTap?: (pixel: Point, frame: Frame) => void;
+  testID?: string;
+}
+
+/** A chart with a fixed view and its legend, as wide as its place allows. */
+export function Chart(props: Props) {
+  const { diagram, view = UNIT_SQUARE, shape = 1, maxWidth = 440, onTap, testID } = props;
+  const [size, onLayout] = useMeasuredSize();
+  const width = Math.min(size.width, maxWidth);
+  const frame = frameOf(view, { width, height: Math.round(width * shape) });
+  const plot = <Plot diagram={diagram} frame={frame} />;
+  return (
+    <Stack gap="hair" onLayout={onLayout} style={styles.chart}>
+      {onTap ? (
+        <PlotGestures frame={frame} onTap={(pixel) => onTap(pixel, frame)} testID={testID}>
+          {plot}
+        </PlotGestures>
+      ) : (
+        <View testID={testID}>{plot}</View>
+      )}
+      <Legend diagram={diagram} width={width} />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ chart: { alignItems: 'center' } });

@@ -1,0 +1,34 @@
+import { View } from 'react-native';
+
+import { usePalette } from '@/hooks/useTheme';
+import type { Frame } from '@/lib/plot/frame';
+import { type Diagram, diagramScene } from '@/lib/plot/layout';
+import { legendScene } from '@/lib/plot/legend';
+import { plain } from '@/lib/text/notation';
+
+import { SceneView } from './SceneView';
+
+export function Plot({ diagram, frame }: { diagram: Diagram; frame: Frame }) {
+  const palette = usePalette();
+  const { width, height } = frame;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={plain(diagram.description)}
+      style={{ width, height, pointerEvents: 'none' }}
+    >
+      <SceneView scene={diagramScene(diagram, frame)} palette={palette} />
+    </View>
+  );
+}
+
+export function Legend({ diagram, width }: { diagram: Diagram; width: number }) {
+  const palette = usePalette();
+  const scene = legendScene(diagram.marks, width);
+  return (
+    <View aria-hidden style={{ width, height: scene.height }}>
+      <SceneView scene={scene} palette={palette} />
+    </View>
+  );
+}

@@ -1,0 +1,87 @@
+import { type ReactNode, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { useWheelZoom } from '@/hooks/useDesktopInput';
+import type { Point } from '@/lib/column';
+import { type Frame, toData } from '@/lib/plot/frame';
+import { isWhole, moveView, type Viewport } from '@/lib/plot/viewport';
+
+/** How far a finger may slip and still be a tap. */
+const TAP_SLOP = 8;
+
+/** A hold on the chart. It acts on the view as it stood when the hold began, so nothing drifts. */
+class Grip {
+  private start: { frame: Frame; pixel: Point } | null = null;
+
+  take(frame: Frame, pixel: Point): void {
+    this.start = { frame, pixel };
+  }
+
+  moved(to: Point, scale = 1): Viewport | null {
+    if (!this.start) return null;
+    const { frame, pixel } = this.start;
+    return moveView(frame.view, scale, toData(frame, pixel), toData(frame, to));
+  }
+}
+
+interface Props {
+  frame: Frame;
+  children: ReactNode;
+  onTap: (pixel: Point) => void;
+  /** Without it the chart only takes taps. */
+  onView?: (view: Viewport) => void;
+  testID?: string;
+}
+
+export function PlotGestures({ frame, children, onTap, onView, testID }: Props) {
+  const surface = useRef<View>(null);
+  const [grip] = useState(() => new Grip());
+  // One finger scrolls the page until the chart is zoomed in.
+  const canPan = !!onView && !isWhole(frame.view);
+
+  const move = (to: Point, scale?: number) => {
+    const view = grip.moved(to, scale);
+    if (view) onView?.(view);
+  };
+
+  useWheelZoom(surface, (scale, at) => {
+    if (!onView || (scale <= 1 && !canPan)) return false;
+    grip.take(frame, at);
+    move(at, scale);
+    return true;
+  });
+
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .maxDistance(TAP_SLOP)
+    .withTestId(`${testID}-tap`)
+    .onStart(onTap);
+  const pan = Gesture.Pan()
+    .runOnJS(true)
+    .enabled(canPan)
+    .maxPointers(1)
+    .minDistance(TAP_SLOP)
+    .onBegin((at) => grip.take(frame, at))
+    .onUpdate((at) => move(at));
+  const pinch = Gesture.Pinch()
+    .runOnJS(true)
+    .enabled(!!onView)
+    .withTestId(`${testID}-pinch`)
+    .onStart(({ focalX: x, focalY: y }) => grip.take(frame, { x, y }))
+    .onUpdate(({ focalX: x, focalY: y, scale, numberOfPointers }) => {
+      // The focus jumps to the finger that is left when the other lifts.
+      if (numberOfPointers > 1) move({ x, y }, scale);
+    });
+
+  return (
+    <GestureDetector
+      gesture={Gesture.Race(Gesture.Simultaneous(pinch, pan), tap)}
+      touchAction={canPan ? 'none' : 'pan-y'}
+    >
+      <View collapsable={false} testID={testID}>
+        <View ref={surface}>{children}</View>
+      </View>
+    </GestureDetector>
+  );
+}

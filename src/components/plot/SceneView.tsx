@@ -1,0 +1,73 @@
+import type { Ref } from 'react';
+import Svg, { Path, Rect, Text, TSpan } from 'react-native-svg';
+
+import {
+  type Scene,
+  type ScenePath,
+  type SceneText,
+  SUBSCRIPT_DROP,
+  SUBSCRIPT_SCALE,
+} from '@/lib/plot/scene';
+import { runsOf } from '@/lib/text/notation';
+import type { Palette } from '@/theme';
+import { fallbackFontOf, fontOf } from '@/ui/typeface';
+
+import { paintOf, penColour } from './pens';
+
+interface Coloured {
+  palette: Palette;
+}
+
+function Shape({ d, pen, paint, id, palette }: ScenePath & Coloured) {
+  return <Path d={d} testID={id} strokeLinejoin="round" {...paintOf({ d, pen, paint }, palette)} />;
+}
+
+function Label({ text, x, y, anchor, pen, size, upright, palette }: SceneText & Coloured) {
+  const runs = runsOf(text);
+  const dropOf = (index: number) => (runs[index]?.isSubscript ? size * SUBSCRIPT_DROP : 0);
+  return (
+    <Text
+      x={x}
+      y={y}
+      textAnchor={anchor}
+      fontSize={size}
+      fill={penColour(pen, palette)}
+      transform={upright ? `rotate(-90 ${x} ${y})` : undefined}
+      {...(fallbackFontOf('number', text) ?? fontOf('number'))}
+    >
+      {runs.length === 1
+        ? text
+        : runs.map((run, i) => (
+            <TSpan
+              key={i}
+              dy={dropOf(i) - dropOf(i - 1)}
+              fontSize={run.isSubscript ? size * SUBSCRIPT_SCALE : size}
+            >
+              {run.text}
+            </TSpan>
+          ))}
+    </Text>
+  );
+}
+
+interface Props extends Coloured {
+  scene: Scene;
+  background?: string;
+  ref?: Ref<Svg>;
+}
+
+/** Draws every chart. It knows nothing of what the marks mean. */
+export function SceneView({ scene, palette, background, ref }: Props) {
+  const { width, height, paths, texts } = scene;
+  return (
+    <Svg ref={ref} width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
+      {background && <Rect width={width} height={height} fill={background} />}
+      {paths.map((path, i) => (
+        <Shape key={i} {...path} palette={palette} />
+      ))}
+      {texts.map((text, i) => (
+        <Label key={i} {...text} palette={palette} />
+      ))}
+    </Svg>
+  );
+}

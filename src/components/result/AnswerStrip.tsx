@@ -1,0 +1,122 @@
+import { StyleSheet } from 'react-native';
+
+import { Explained } from '@/components/working/Explained';
+import { usePalette } from '@/hooks/useTheme';
+import { useTranslate } from '@/hooks/useTranslate';
+import type { Calculation } from '@/lib/calculation';
+import { symbolOf } from '@/lib/quantities';
+import { decimal, orNoValue } from '@/lib/text/format';
+import { countWorking } from '@/lib/working/count';
+import type { Working } from '@/lib/working/entry';
+import { minimumRefluxWorking } from '@/lib/working/minimumReflux';
+import { feedWorking } from '@/lib/working/stage';
+import {
+  countMessages,
+  countName,
+  obstacleMessages,
+  optionMessages,
+  ratioMessage,
+} from '@/lib/working/verdict';
+import { type Colour, hardShadow, LIFT, SPACE, type Variant } from '@/theme';
+import { Card } from '@/ui/Card';
+import { Row } from '@/ui/Flex';
+import { Icon } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
+
+import { STATUS_LOOK } from './statusLook';
+
+/** Whatever stands in for the strip keeps this height, so that the chart's place stays put. */
+export const ANSWER_HEIGHT = 122;
+
+interface FigureProps {
+  name: string;
+  value: string;
+  variant?: Variant;
+  tone: Colour;
+  explain: () => Working;
+  testID: string;
+}
+
+function Figure({ name, value, variant = 'figure', tone, explain, testID }: FigureProps) {
+  return (
+    <Explained explain={explain} testID={`explain-${testID}`} style={styles.figure}>
+      <Row gap="none">
+        <Text variant="caption" tone={tone}>
+          {name}
+        </Text>
+        <Icon name="chevron-right" tone={tone} size={14} />
+      </Row>
+      <Text variant={variant} tone={tone} testID={testID}>
+        {value}
+      </Text>
+    </Explained>
+  );
+}
+
+export function AnswerStrip({ calculation }: { calculation: Calculation }) {
+  const t = useTranslate();
+  const palette = usePalette();
+  const { options, result } = calculation;
+  const { status, totalStages } = result;
+  const { icon, fill, tone } = STATUS_LOOK[status];
+  const notes =
+    totalStages === null ? obstacleMessages(calculation) : countMessages(totalStages, options);
+  const model = optionMessages(options).map((option) => t(option));
+  const look = { backgroundColor: palette[fill], ...hardShadow(LIFT.answer, palette.shadow) };
+
+  return (
+    <Card gap="hair" testID="answer" style={[styles.strip, look]}>
+      <Row wrap gap="hair" testID="status" style={styles.spread}>
+        <Row gap="hair" style={styles.status}>
+          <Icon name={icon} tone={tone} size={18} />
+          <Text variant="strong" tone={tone} aria-live="polite">
+            {t(`status.${status}`)}
+          </Text>
+        </Row>
+        <Text variant="number" tone={tone}>
+          {t(ratioMessage(result.ratio))}
+        </Text>
+      </Row>
+      <Row wrap style={[styles.spread, styles.figures]}>
+        <Figure
+          name={t(countName(options))}
+          value={orNoValue(totalStages, decimal)}
+          variant="answer"
+          tone={tone}
+          explain={() => countWorking(calculation)}
+          testID="total-stages"
+        />
+        <Figure
+          name={t('quantity.feedStage')}
+          value={orNoValue(result.feedStage, String)}
+          tone={tone}
+          explain={() => feedWorking(calculation)}
+          testID="feed-stage"
+        />
+        <Figure
+          name={symbolOf('Rmin')}
+          value={decimal(result.Rmin)}
+          tone={tone}
+          explain={() => minimumRefluxWorking(calculation)}
+          testID="rmin"
+        />
+      </Row>
+      <Text variant="small" tone={tone} testID="answer-note">
+        {notes.map((note) => t(note)).join(t('common.space'))}
+      </Text>
+      {model.length > 0 && (
+        <Text variant="label" tone={tone} testID="model-note">
+          {model.join(' · ')}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { minHeight: ANSWER_HEIGHT, paddingVertical: SPACE.snug },
+  spread: { justifyContent: 'space-between' },
+  status: { maxWidth: '100%' },
+  figures: { alignItems: 'stretch', marginVertical: 2 },
+  figure: { justifyContent: 'space-between' },
+});

@@ -1,0 +1,124 @@
+import { type ReactNode, useDeferredValue, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useArrowKeys } from '@/hooks/useDesktopInput';
+import { useIsWide } from '@/hooks/useIsWide';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
+import { extentOf, useReveal } from '@/hooks/useReveal';
+import type { Calculation } from '@/lib/calculation';
+import { feel } from '@/lib/device/haptics';
+import { SPACE, TOUCH } from '@/theme';
+import { Scroller } from '@/ui/Scroller';
+
+import { AnswerStrip } from './AnswerStrip';
+import { BalanceCard } from './BalanceCard';
+import { CHART_TRIM, ChartCard } from './ChartCard';
+import { ChartDock, DOCK_HEIGHT } from './ChartDock';
+import { LinesCard } from './LinesCard';
+import { neighbourStage, type SelectionProps } from './selection';
+import { StageTable } from './StageTable';
+
+const MIN_CHART_SIDE = 300;
+const ROW_ROOM = TOUCH + SPACE.tight;
+
+interface Props extends Omit<SelectionProps, 'calculation'> {
+  calculation: Calculation | null;
+  /** Above the answer: the inputs. */
+  lead: ReactNode;
+  /** In the chart's place while there is no calculation. */
+  standIn?: (height: number) => ReactNode;
+  share: ReactNode;
+  actions: ReactNode;
+}
+
+/** A whole result, live or frozen. It never solves, and reads no store. */
+export function ResultView(props: Props) {
+  const { calculation, onSelect, lead, standIn, share, actions } = props;
+  const isWide = useIsWide();
+  const [size, onLayout] = useMeasuredSize();
+  const canDock = !isWide && size.height > 1.5 * DOCK_HEIGHT;
+  const { frameRef, scrollRef, contentRef, targetRef, reveal } = useReveal(
+    ROW_ROOM + (canDock ? DOCK_HEIGHT : 0)
+  );
+  const chartRef = useRef<View>(null);
+  const tableRef = useRef<View>(null);
+  /** The height of the chart's place while the table is in view and the chart is not. */
+  const [vacated, setVacated] = useState<number | null>(null);
+
+  // What lies below the chart follows a keystroke's first paint.
+  const lagging = useDeferredValue(calculation, null);
+  const details = calculation && lagging;
+  const count = calculation?.result.stages.length ?? 0;
+  const selected = calculation?.result.stages[(props.selected ?? 0) - 1]?.n ?? null;
+  const isDocked = canDock && selected !== null && vacated !== null;
+
+  const select = (stage: number | null) => {
+    if (stage !== null) feel('select');
+    onSelect(stage);
+  };
+  const selectAndReveal = (stage: number | null) => {
+    select(stage);
+    reveal();
+  };
+  const selectOnChart = isWide || isDocked ? selectAndReveal : select;
+  useArrowKeys(count > 0 ? (step) => selectOnChart(neighbourStage(selected, step, count)) : null);
+
+  const watchChart = async () => {
+    const extents = [extentOf(frameRef), extentOf(chartRef), extentOf(tableRef)] as const;
+    const [frame, chart, table] = await Promise.all(extents);
+    const isAway = chart.bottom < frame.top + DOCK_HEIGHT && table.top < frame.bottom - DOCK_HEIGHT;
+    setVacated(isAway ? Math.round(chart.bottom - chart.top) : null);
+  };
+
+  const tallest = Math.max(MIN_CHART_SIDE, size.height - CHART_TRIM - SPACE.roomy);
+  const maxSide = isWide ? tallest : 520;
+  const chart = calculation ? (
+    <ChartCard
+      {...{ calculation, selected, maxSide, share }}
+      onSelect={selectOnChart}
+      onShowEvidence={reveal}
+    />
+  ) : (
+    standIn?.(isWide ? tallest + CHART_TRIM : 0)
+  );
+
+  return (
+    <View ref={frameRef} collapsable={false} onLayout={onLayout} style={styles.frame}>
+      <Scroller
+        ref={scrollRef}
+        contentRef={contentRef}
+        onScroll={canDock ? watchChart : undefined}
+        scrollEventThrottle={32}
+      >
+        {lead}
+        {calculation && <AnswerStrip calculation={calculation} />}
+        {!isWide && (
+          <View ref={chartRef} collapsable={false} style={isDocked && { height: vacated }}>
+            {!isDocked && chart}
+          </View>
+        )}
+        {actions}
+        {details && <BalanceCard calculation={details} selected={selected} />}
+        {details && <LinesCard calculation={details} />}
+        {details && count > 0 && (
+          <StageTable
+            ref={tableRef}
+            evidenceRef={targetRef}
+            calculation={details}
+            selected={selected}
+            onSelect={selectAndReveal}
+          />
+        )}
+      </Scroller>
+      {isWide && <Scroller style={styles.chartColumn}>{chart}</Scroller>}
+      {isDocked && calculation && (
+        <ChartDock calculation={calculation} selected={selected} onSelect={selectAndReveal} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, flexDirection: 'row' },
+  chartColumn: { flex: 1.2 },
+});

@@ -1,0 +1,31 @@
+import { Plot } from '@/components/plot/Plot';
+import { PlotGestures } from '@/components/plot/PlotGestures';
+import type { Stage } from '@/lib/column';
+import { nearestStage } from '@/lib/diagram/steps';
+import { frameOf } from '@/lib/plot/frame';
+import type { Diagram } from '@/lib/plot/layout';
+import type { Size } from '@/lib/plot/scene';
+
+import type { CameraControls } from './useCamera';
+
+interface Props extends Size {
+  diagram: Diagram;
+  stages: readonly Stage[];
+  camera: CameraControls;
+  onSelect: (stage: number | null) => void;
+}
+
+/** The diagram that zooms, pans, and picks the nearest step on a tap. */
+export function StagePlot({ diagram, stages, camera, onSelect, width, height }: Props) {
+  const frame = frameOf(camera.view, { width, height });
+  return (
+    <PlotGestures
+      testID="chart"
+      frame={frame}
+      onView={camera.place}
+      onTap={(pixel) => onSelect(nearestStage(stages, frame, pixel))}
+    >
+      <Plot diagram={diagram} frame={frame} />
+    </PlotGestures>
+  );
+}

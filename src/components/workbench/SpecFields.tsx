@@ -1,0 +1,78 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { useTranslate } from '@/hooks/useTranslate';
+import { feedStateOf } from '@/lib/column';
+import type { SpecField, SpecReading } from '@/lib/input/spec';
+import { symbolOf } from '@/lib/quantities';
+import { typeField, useDraft } from '@/state/draft';
+import { SPACE } from '@/theme';
+import { Chip } from '@/ui/Chip';
+import { Field } from '@/ui/Field';
+import { Row, Stack } from '@/ui/Flex';
+import { Text } from '@/ui/Text';
+import { scaled } from '@/ui/typeface';
+
+function SpecInput({ field, invalid }: { field: SpecField; invalid: boolean }) {
+  const t = useTranslate();
+  const text = useDraft((draft) => draft.fields[field] ?? '');
+  return (
+    <Field
+      name={field}
+      symbol={symbolOf(field)}
+      label={t(`workbench.field.${field}`)}
+      takes={field === 'q' ? 'signed' : 'number'}
+      value={text}
+      invalid={invalid}
+      onChangeText={(typed) => typeField(field, typed)}
+      style={field === 'zF' || field === 'q' ? styles.middleCell : styles.cell}
+    />
+  );
+}
+
+export function SpecFields({ reading: { errors, values } }: { reading: SpecReading }) {
+  const t = useTranslate();
+  const hasTable = useDraft((draft) => !!draft.options.table);
+  const input = (field: SpecField) => <SpecInput field={field} invalid={!!errors[field]} />;
+  return (
+    <Stack gap="hair">
+      <Row wrap style={styles.row}>
+        {hasTable ? (
+          <Chip
+            text={t('workbench.table')}
+            testID="table-in-use"
+            onPress={() => router.push('/model')}
+            style={styles.cell}
+          />
+        ) : (
+          input('alpha')
+        )}
+        {input('zF')}
+        {input('xD')}
+      </Row>
+      <Row wrap style={styles.row}>
+        {input('xB')}
+        {input('q')}
+        {input('R')}
+      </Row>
+      <Row wrap style={styles.notes}>
+        <Text variant="caption" tone="soft">
+          {t('workbench.basis')}
+        </Text>
+        <Text variant="caption" tone="q" testID="feed-state" aria-live="polite">
+          {values.q === undefined
+            ? ''
+            : t('common.labelled', { label: 'q', text: t(`feedState.${feedStateOf(values.q)}`) })}
+        </Text>
+      </Row>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'stretch', gap: 6, marginBottom: 2 },
+  cell: { flexGrow: 1, flexBasis: scaled(86) },
+  // The middle column is wider, to leave room for q's ± key.
+  middleCell: { flexGrow: 1, flexBasis: scaled(102) },
+  notes: { justifyContent: 'space-between', rowGap: 0, paddingHorizontal: SPACE.hair },
+});

@@ -1,0 +1,66 @@
+import { View } from 'react-native';
+
+import { themedStyles } from '@/hooks/useTheme';
+import type { Piece } from '@/lib/working/typeset';
+import type { Variant } from '@/theme';
+import { Text } from '@/ui/Text';
+
+interface Props {
+  pieces: readonly Piece[];
+  variant?: Variant;
+}
+
+/** One line of mathematics, with stacked fractions, roots and exponents. */
+export function Formula({ pieces, variant = 'number' }: Props) {
+  const styles = useStyles();
+  const parts = pieces.map((piece, i) => {
+    if (typeof piece === 'string') {
+      return (
+        <Text key={i} variant={variant}>
+          {piece}
+        </Text>
+      );
+    }
+    if (piece.shape === 'fraction') {
+      return (
+        <View key={i} style={styles.fraction}>
+          <Formula pieces={piece.over} variant={variant} />
+          <View style={styles.bar} />
+          <Formula pieces={piece.under} variant={variant} />
+        </View>
+      );
+    }
+    return piece.shape === 'root' ? (
+      <View key={i} style={styles.root}>
+        <Text variant={variant} style={styles.radical}>
+          √
+        </Text>
+        <View style={styles.radicand}>
+          <Formula pieces={piece.body} variant={variant} />
+        </View>
+      </View>
+    ) : (
+      <View key={i} style={styles.exponent}>
+        <Formula pieces={piece.body} variant="caption" />
+      </View>
+    );
+  });
+  const isPlain = pieces.length === 1 && typeof pieces[0] === 'string';
+  return isPlain ? parts : <View style={styles.line}>{parts}</View>;
+}
+
+const useStyles = themedStyles((palette) => ({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    flexShrink: 1,
+    maxWidth: '100%',
+  },
+  fraction: { alignItems: 'center', maxWidth: '100%' },
+  bar: { alignSelf: 'stretch', height: 1, marginTop: 2, backgroundColor: palette.ink },
+  root: { flexDirection: 'row', maxWidth: '100%', marginTop: 3 },
+  radical: { flexShrink: 0 },
+  radicand: { flexShrink: 1, borderTopWidth: 1, borderColor: palette.ink },
+  exponent: { alignSelf: 'flex-start', top: -2 },
+}));

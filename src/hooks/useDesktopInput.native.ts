@@ -1,0 +1,5 @@
+// Phones have neither arrow keys nor a wheel.
+
+export function useArrowKeys(): void {}
+
+export function useWheelZoom(): void {}

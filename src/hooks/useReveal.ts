@@ -1,0 +1,40 @@
+import { type RefObject, useEffect, useReducer, useRef } from 'react';
+import type { ScrollView, View } from 'react-native';
+
+export interface Extent {
+  top: number;
+  bottom: number;
+}
+
+/** Where a view lies in the window. It never settles for a view that is not mounted. */
+export function extentOf(view: RefObject<View | null>): Promise<Extent> {
+  return new Promise((resolve) => {
+    view.current?.measureInWindow((_x, top, _width, height) =>
+      resolve({ top, bottom: top + height })
+    );
+  });
+}
+
+/**
+ * `reveal` scrolls just far enough to show the target once it has rendered, its top first, with
+ * `headroom` left above it. The frame is a view with the same extent as the scroller.
+ */
+export function useReveal(headroom: number) {
+  const frameRef = useRef<View>(null);
+  const scrollRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const targetRef = useRef<View>(null);
+  const [requests, reveal] = useReducer((count: number) => count + 1, 0);
+
+  useEffect(() => {
+    if (requests === 0) return;
+    const extents = [extentOf(frameRef), extentOf(contentRef), extentOf(targetRef)] as const;
+    void Promise.all(extents).then(([frame, content, target]) => {
+      const hiddenBelow = Math.max(0, target.bottom - frame.bottom);
+      const move = Math.min(hiddenBelow, target.top - headroom - frame.top);
+      scrollRef.current?.scrollTo({ y: frame.top - content.top + move, animated: false });
+    });
+  }, [requests, headroom]);
+
+  return { frameRef, scrollRef, contentRef, targetRef, reveal };
+}

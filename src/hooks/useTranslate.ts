@@ -1,0 +1,19 @@
+import { getLocales } from 'expo-localization';
+
+import { type Language, TRANSLATORS } from '@/i18n';
+import type { Translate } from '@/lib/text/message';
+import { useSettings } from '@/state/settings';
+
+let deviceLanguage: Language | undefined;
+
+function languageOfDevice(): Language {
+  return (deviceLanguage ??= getLocales()[0].languageCode === 'zh' ? 'zh' : 'en');
+}
+
+export function useLanguage(): Language {
+  return useSettings(({ language }) => (language === 'device' ? languageOfDevice() : language));
+}
+
+export function useTranslate(): Translate {
+  return TRANSLATORS[useLanguage()];
+}

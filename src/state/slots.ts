@@ -1,0 +1,63 @@
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+
+import type { MessageKey } from '@/i18n';
+import { storage } from '@/lib/device/storage';
+import type { Format } from '@/lib/stored/format';
+import { NewerFormatError, Slot } from '@/lib/stored/slot';
+
+import { toastError } from './toast';
+
+/** Every slot opened so far, for exporting what could not be read. */
+export const openedSlots: Pick<Slot<unknown>, 'key' | 'unreadable' | 'discardUnreadable'>[] = [];
+
+/** Whether unreadable data has come to light since launch. */
+export const useUnreadable = create(() => ({ isNews: false }));
+
+export function openSlot<T>(key: string, format: Format<T>): Slot<T> {
+  const slot = new Slot(storage, key, format, () => {
+    useUnreadable.setState({ isNews: true });
+    toastError('storage.unreadableFound');
+  });
+  openedSlots.push(slot);
+  return slot;
+}
+
+/** Runs a write, and gives its result, or null and a toast if it failed. */
+export function tryWrite<T>(write: () => T): T | null {
+  try {
+    return write();
+  } catch (error) {
+    toastError(error instanceof NewerFormatError ? 'storage.newerNotSaved' : 'storage.notSaved');
+    return null;
+  }
+}
+
+/** A store that saves each change. While that fails it lives in memory, and says so once. */
+export function autosavedStore<T extends object>(
+  key: string,
+  format: Format<T>,
+  failure: MessageKey = 'storage.draftNotSaved'
+) {
+  const slot = openSlot(key, format);
+  let isFailing = false;
+  const save = (state: T) => {
+    try {
+      slot.update(() => state);
+      isFailing = false;
+    } catch {
+      if (!isFailing) toastError(failure);
+      isFailing = true;
+    }
+  };
+  return create<T>()(
+    persist(() => format.empty, {
+      name: key,
+      storage: {
+        getItem: () => ({ state: slot.read().value }),
+        setItem: (_, { state }) => save(state),
+        removeItem: () => save(format.empty),
+      },
+    })
+  );
+}

@@ -1,0 +1,117 @@
+import { useState } from 'react';
+import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
+
+import { themedStyles, usePalette } from '@/hooks/useTheme';
+import { useTranslate } from '@/hooks/useTranslate';
+import { flipSign } from '@/lib/input/number';
+import { plain } from '@/lib/text/notation';
+import { hardShadow, LIFT, OUTLINE, RADIUS, SPACE, TOUCH } from '@/theme';
+
+import { Tappable } from './Tappable';
+import { Text, TYPE_STYLES } from './Text';
+
+export interface FieldProps extends Omit<TextInputProps, 'style'> {
+  /** Gives the test id, and ties the field to the `FieldError` of the same name. */
+  name: string;
+  label: string;
+  symbol?: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  /** A signed number gets a ± key, since decimal keypads have no minus. */
+  takes?: 'number' | 'signed' | 'text';
+  invalid?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Field(props: FieldProps) {
+  const { name, label, symbol, takes = 'number', invalid = false, style, ...input } = props;
+  const t = useTranslate();
+  const styles = useStyles();
+  const palette = usePalette();
+  const [isFocused, setFocused] = useState(false);
+  const spoken = plain(symbol ? `${symbol} ${label}` : label);
+
+  return (
+    <View style={[styles.box, isFocused && styles.focused, invalid && styles.invalid, style]}>
+      <View aria-hidden style={styles.labels}>
+        {symbol && <Text variant="label">{symbol}</Text>}
+        <Text variant="caption" tone="soft">
+          {label}
+        </Text>
+      </View>
+      <View style={styles.line}>
+        <TextInput
+          testID={`field-${name}`}
+          aria-label={spoken}
+          aria-invalid={invalid}
+          aria-describedby={invalid ? `error-${name}` : undefined}
+          inputMode={takes === 'text' ? 'text' : 'decimal'}
+          autoComplete="off"
+          autoCorrect={false}
+          placeholderTextColor={palette.soft}
+          {...input}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          style={[
+            TYPE_STYLES[takes === 'text' ? 'entry' : 'figure'],
+            styles.input,
+            input.multiline && styles.multiline,
+          ]}
+        />
+        {takes === 'signed' && (
+          <Tappable
+            testID={`sign-${name}`}
+            label={t('input.flipSign', { name: spoken })}
+            onPress={() => input.onChangeText(flipSign(input.value))}
+            style={styles.sign}
+          >
+            <Text variant="figure" style={styles.signKey}>
+              ±
+            </Text>
+          </Tappable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  box: {
+    justifyContent: 'space-between',
+    borderRadius: RADIUS.control,
+    borderWidth: OUTLINE,
+    borderColor: palette.edge,
+    backgroundColor: palette.card,
+  },
+  focused: { borderColor: palette.ink, ...hardShadow(LIFT.button, palette.selection) },
+  invalid: { borderColor: palette.error, backgroundColor: palette.errorFill },
+  // The input reaches up under its label, so that it is a full touch target in a compact box.
+  labels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACE.hair,
+    paddingTop: SPACE.hair,
+    paddingLeft: SPACE.tight,
+    marginBottom: -SPACE.base,
+  },
+  line: { flexDirection: 'row' },
+  input: {
+    flex: 1,
+    width: 0,
+    minHeight: TOUCH,
+    paddingTop: SPACE.base,
+    paddingBottom: 2,
+    paddingLeft: SPACE.tight,
+    paddingRight: SPACE.hair,
+    color: palette.ink,
+  },
+  multiline: { height: 168, marginTop: SPACE.base, paddingTop: 2, textAlignVertical: 'top' },
+  sign: { alignItems: 'flex-end', justifyContent: 'flex-end', padding: SPACE.hair },
+  signKey: {
+    paddingHorizontal: SPACE.snug,
+    borderRadius: SPACE.tight,
+    overflow: 'hidden',
+    backgroundColor: palette.well,
+  },
+}));

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { themedStyles } from '@/hooks/useTheme';
+import { useTranslate } from '@/hooks/useTranslate';
+import { SPACE } from '@/theme';
+
+import { Row, Stack } from './Flex';
+import { IconButton } from './IconButton';
+import { Heading } from './Text';
+
+interface Props {
+  title: string;
+  children: ReactNode;
+  onBack?: () => void;
+  /** Icon buttons at the end of the header. */
+  tools?: ReactNode;
+  testID?: string;
+}
+
+/** The frame of a screen: clear of the status bar and the keypad, with its header on top. */
+export function Screen({ title, children, onBack, tools, testID }: Props) {
+  const t = useTranslate();
+  const styles = useStyles();
+  const { top, right } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      role="main"
+      testID={testID}
+      behavior="padding"
+      style={[styles.screen, { paddingTop: top, paddingRight: right }]}
+    >
+      <Row gap="none" style={[styles.header, onBack && styles.headerWithBack]}>
+        {onBack && (
+          <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} testID="back" />
+        )}
+        <Stack fill>
+          <Heading level={1}>{title}</Heading>
+        </Stack>
+        {tools}
+      </Row>
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  screen: { flex: 1, backgroundColor: palette.page },
+  header: { minHeight: 52, paddingTop: SPACE.hair, paddingLeft: SPACE.base, paddingRight: 6 },
+  headerWithBack: { paddingLeft: SPACE.hair },
+}));

@@ -1,0 +1,101 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { themedStyles } from '@/hooks/useTheme';
+import { useTranslate } from '@/hooks/useTranslate';
+import { plain } from '@/lib/text/notation';
+import { holdToastForSheet } from '@/state/toast';
+import { MOTION_MS, OUTLINE, RADIUS, SPACE } from '@/theme';
+
+import { Row, Stack } from './Flex';
+import { IconButton } from './IconButton';
+import { MotionView, useEasing } from './motion';
+import { Heading } from './Text';
+import { ToastView } from './ToastView';
+
+export interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  /** Stays in view above the content, which then keeps one height however long it is. */
+  pinned?: ReactNode;
+  /** Stays in view below the content. */
+  footer?: ReactNode;
+}
+
+/** A bottom sheet, open while it is mounted. Escape, Back and the backdrop close it. */
+export function Sheet({ title, onClose, children, pinned, footer }: SheetProps) {
+  const t = useTranslate();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const easing = useEasing(MOTION_MS.enter);
+  const [isShown, setShown] = useState(false);
+  useEffect(() => holdToastForSheet(), []);
+
+  const place = {
+    marginTop: insets.top + SPACE.vast,
+    paddingBottom: insets.bottom,
+    transform: [{ translateY: isShown ? 0 : RISE }],
+  };
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={plain(title)}
+      onShow={() => setShown(true)}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <MotionView style={[styles.panel, !!pinned && styles.tall, easing, place]}>
+          <Row style={styles.header}>
+            <Heading>{title}</Heading>
+            <IconButton icon="x" label={t('common.close')} onPress={onClose} testID="close" />
+          </Row>
+          {pinned && <Stack style={styles.section}>{pinned}</Stack>}
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+            <Stack gap="base" style={styles.section}>
+              {children}
+            </Stack>
+          </ScrollView>
+          {footer && <Stack style={styles.section}>{footer}</Stack>}
+        </MotionView>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      </KeyboardAvoidingView>
+      <ToastView inSheet />
+    </Modal>
+  );
+}
+
+/** How far the panel rises as it opens. */
+const RISE = 40;
+
+const useStyles = themedStyles((palette) => ({
+  backdrop: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    backgroundColor: palette.scrim,
+  },
+  panel: {
+    zIndex: 1,
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 560,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    borderWidth: OUTLINE,
+    borderBottomWidth: 0,
+    borderColor: palette.outline,
+    backgroundColor: palette.card,
+  },
+  tall: { flexGrow: 1 },
+  header: {
+    justifyContent: 'space-between',
+    padding: SPACE.tight,
+    paddingLeft: SPACE.roomy,
+  },
+  section: { paddingHorizontal: SPACE.roomy, paddingBottom: SPACE.roomy },
+}));

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+
+import { plain } from '@/lib/text/notation';
+import { RADIUS, TOUCH } from '@/theme';
+
+export interface TappableProps extends Omit<PressableProps, 'style' | 'children'> {
+  children?: ReactNode;
+  /** Its spoken name, where the content does not give one. */
+  label?: string;
+  /** For one of a set of choices, or a toggle. */
+  chosen?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A flat control: big enough for a thumb, and dimmed while pressed. */
+export function Tappable({ label, chosen, style, ...rest }: TappableProps) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label && plain(label)}
+      aria-pressed={chosen}
+      accessibilityState={{ selected: chosen }}
+      {...rest}
+      style={({ pressed }) => [styles.base, style, (pressed || rest.disabled) && styles.dimmed]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  base: {
+    minHeight: TOUCH,
+    minWidth: TOUCH,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    borderRadius: RADIUS.control,
+  },
+  dimmed: { opacity: 0.45 },
+});

@@ -1,0 +1,55 @@
+import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
+
+import { themedStyles } from '@/hooks/useTheme';
+import { runsOf } from '@/lib/text/notation';
+import { type Colour, TYPE_SCALE, type Variant } from '@/theme';
+
+import { mapValues } from './mapValues';
+import { fallbackFontOf, fontLength, fontOf, SUBSCRIPT_SHIFT } from './typeface';
+
+export const TYPE_STYLES = StyleSheet.create(
+  mapValues(TYPE_SCALE, ([face, size, lineHeight]): TextStyle => ({
+    ...fontOf(face),
+    fontSize: fontLength(size),
+    lineHeight: fontLength(lineHeight),
+    fontVariant: ['tabular-nums'],
+    flexShrink: 1,
+  }))
+);
+
+const SUBSCRIPT_STYLES = StyleSheet.create(
+  mapValues(TYPE_SCALE, ([, size]) => ({ ...SUBSCRIPT_SHIFT, fontSize: fontLength(size * 0.75) }))
+);
+
+export const useTones = themedStyles((palette) => mapValues(palette, (color) => ({ color })));
+
+interface Props extends Omit<TextProps, 'children'> {
+  children: string;
+  variant?: Variant;
+  tone?: Colour;
+}
+
+/** All text goes through here, for the type scale and for subscripts. */
+export function Text({ children, variant = 'body', tone = 'ink', style, ...rest }: Props) {
+  const tones = useTones();
+  const fallback = fallbackFontOf(TYPE_SCALE[variant][0], children);
+  return (
+    <NativeText {...rest} style={[TYPE_STYLES[variant], tones[tone], fallback, style]}>
+      {runsOf(children).map(({ text, isSubscript }, i) =>
+        isSubscript ? (
+          <NativeText key={i} style={SUBSCRIPT_STYLES[variant]}>
+            {text}
+          </NativeText>
+        ) : (
+          text
+        )
+      )}
+    </NativeText>
+  );
+}
+
+export function Heading({ level = 2, ...rest }: Props & { level?: 1 | 2 | 3 }) {
+  return (
+    <Text role="heading" aria-level={level} variant={level === 1 ? 'title' : 'heading'} {...rest} />
+  );
+}

@@ -1,0 +1,65 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { themedStyles } from '@/hooks/useTheme';
+import { useTranslate } from '@/hooks/useTranslate';
+import { hideToast, useToast } from '@/state/toast';
+import { OUTLINE, RADIUS, SPACE } from '@/theme';
+
+import { Row } from './Flex';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const SHOWN_MS = { done: 3000, error: 7000 };
+
+/** Sits at the top, clear of the keypad and of the buttons, and lets touches through. */
+export function ToastView({ inSheet = false }: { inSheet?: boolean }) {
+  const t = useTranslate();
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const toast = useToast((state) => (state.openSheets > 0 === inSheet ? state.toast : null));
+  const isError = toast?.tone === 'error';
+  const tone = isError ? 'error' : 'page';
+
+  useAnnouncement(toast && t(toast.text));
+  useEffect(() => {
+    if (!toast) return undefined;
+    const timer = setTimeout(hideToast, SHOWN_MS[toast.tone]);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <View role="status" style={[styles.region, { top: top + SPACE.tight }]}>
+      {toast && (
+        <Row testID="toast" style={[styles.toast, isError && styles.error]}>
+          <Icon name={isError ? 'alert-circle' : 'check'} tone={tone} />
+          <Text variant="strong" tone={tone}>
+            {t(toast.text)}
+          </Text>
+        </Row>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  region: {
+    position: 'absolute',
+    left: SPACE.base,
+    right: SPACE.base,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    width: '100%',
+    maxWidth: 480,
+    padding: SPACE.base,
+    borderRadius: RADIUS.button,
+    borderWidth: OUTLINE,
+    borderColor: palette.ink,
+    backgroundColor: palette.ink,
+  },
+  error: { borderColor: palette.error, backgroundColor: palette.errorFill },
+}));
