@@ -1,1 +1,1 @@
-export { AboutScreen as default } from '@/components/about/AboutScreen';
+export { RefluxScreen as default } from '@/components/reflux/RefluxScreen';

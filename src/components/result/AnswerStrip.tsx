@@ -6,6 +6,7 @@ import { useTranslate } from '@/hooks/useTranslate';
 import type { Calculation } from '@/lib/calculation';
 import { symbolOf } from '@/lib/quantities';
 import { decimal, orNoValue } from '@/lib/text/format';
+import { sentences } from '@/lib/text/message';
 import { countWorking } from '@/lib/working/count';
 import type { Working } from '@/lib/working/entry';
 import { minimumRefluxWorking } from '@/lib/working/minimumReflux';
@@ -13,8 +14,8 @@ import { feedWorking } from '@/lib/working/stage';
 import {
   countMessages,
   countName,
+  modelText,
   obstacleMessages,
-  optionMessages,
   ratioMessage,
 } from '@/lib/working/verdict';
 import { type Colour, hardShadow, LIFT, SPACE, type Variant } from '@/theme';
@@ -61,7 +62,7 @@ export function AnswerStrip({ calculation }: { calculation: Calculation }) {
   const { icon, fill, tone } = STATUS_LOOK[status];
   const notes =
     totalStages === null ? obstacleMessages(calculation) : countMessages(totalStages, options);
-  const model = optionMessages(options).map((option) => t(option));
+  const model = modelText(options, t);
   const look = { backgroundColor: palette[fill], ...hardShadow(LIFT.answer, palette.shadow) };
 
   return (
@@ -102,11 +103,11 @@ export function AnswerStrip({ calculation }: { calculation: Calculation }) {
         />
       </Row>
       <Text variant="small" tone={tone} testID="answer-note">
-        {notes.map((note) => t(note)).join(t('common.space'))}
+        {sentences(notes, t)}
       </Text>
-      {model.length > 0 && (
+      {model !== null && (
         <Text variant="label" tone={tone} testID="model-note">
-          {model.join(' · ')}
+          {model}
         </Text>
       )}
     </Card>

@@ -67,10 +67,7 @@ export function BalanceCard({ calculation, selected }: Omit<SelectionProps, 'onS
   ];
 
   return (
-    <Card title={t('result.balance')} gap="hair" testID="balance">
-      <Text variant="small" tone="soft">
-        {caption.join(' · ')}
-      </Text>
+    <Card title={t('result.balance')} note={caption.join(' · ')} gap="hair" testID="balance">
       <Row wrap gap="none" style={styles.drawing}>
         <Stack style={[styles.side, styles.vapours]}>{figures(['VF', 'VsF'])}</Stack>
         <View aria-hidden>

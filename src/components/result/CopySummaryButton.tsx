@@ -1,7 +1,7 @@
 import { useTranslate } from '@/hooks/useTranslate';
 import type { Calculation } from '@/lib/calculation';
 import { type Saved, summaryText } from '@/lib/report/summary';
-import { copyWithToast } from '@/state/copy';
+import { copyWithToast } from '@/state/export';
 import { Button } from '@/ui/Button';
 
 interface Props {

@@ -76,6 +76,8 @@ export const app = {
     missing: 'Still to type: %{list}',
     mendTitle: 'No diagram yet',
     mend: 'Mend %{list} and the diagram appears here.',
+    neededTitle: 'First, the column',
+    needed: 'This screen works on the Workbench’s column. Type or mend these there: %{list}',
     tools: 'Tools',
     problemDetail: 'Flows, mass fractions, recoveries, line equations',
     checkDetail: 'Find the first wrong step in your own solution',

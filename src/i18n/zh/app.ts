@@ -75,6 +75,8 @@ export const app: Translation<typeof english> = {
     missing: '还需输入：%{list}',
     mendTitle: '暂时无法作图',
     mend: '改正 %{list} 后，梯级图会显示在这里。',
+    neededTitle: '请先输入塔的条件',
+    needed: '此页面使用工作台上的条件。请先在工作台输入或改正：%{list}',
     tools: '工具',
     problemDetail: '流量、质量分数、回收率、操作线方程',
     checkDetail: '找出自己解答中最先出错的一步',

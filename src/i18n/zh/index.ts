@@ -1,6 +1,7 @@
 import { app } from './app';
 import { column } from './column';
 import { quantity } from './quantity';
+import { reflux } from './reflux';
 import { working } from './working';
 
-export const zh = { ...app, ...column, quantity, working };
+export const zh = { ...app, ...column, quantity, reflux, working };

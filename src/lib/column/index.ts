@@ -2,6 +2,7 @@ export * from './balance';
 export * from './bounds';
 export * from './counts';
 export type * from './equilibrium';
+export * from './gilliland';
 export * from './leastReflux';
 export * from './lines';
 export * from './measuredCurve';

@@ -27,6 +27,12 @@ export function parseDecimal(text: string): TypedNumber | null {
 /** Says what is wrong with a number, if anything. */
 export type Rule = (value: number) => Message | null;
 
+/** Above `low`, and at most `high`. */
+export function upTo(name: string | Message, high: number, low = 0): Rule {
+  return (value) =>
+    value > low && value <= high ? null : message('input.range', { name, low, high });
+}
+
 export function readNumber(
   text: string,
   name: string | Message,

@@ -12,7 +12,7 @@ import {
 import { symbolOf } from '../quantities';
 import { asTyped, composition, exactText } from '../text/format';
 import { type Message, message } from '../text/message';
-import { readNumber, type Rule } from './number';
+import { readNumber, type Rule, upTo } from './number';
 
 export const SPEC_FIELDS = ['alpha', 'zF', 'xD', 'xB', 'q', 'R'] as const;
 export type SpecField = (typeof SPEC_FIELDS)[number];
@@ -41,11 +41,6 @@ export function fieldsInUse({ table }: ColumnOptions): SpecField[] {
   return SPEC_FIELDS.filter((field) => !(table && field === 'alpha'));
 }
 
-export function refluxRule(name: string): Rule {
-  return (R) =>
-    R > 0 && R <= MAX_REFLUX ? null : message('input.range', { name, low: 0, high: MAX_REFLUX });
-}
-
 function fractionRule(field: SpecField): Rule {
   const name = symbolOf(field);
   return (x) => {
@@ -57,15 +52,12 @@ function fractionRule(field: SpecField): Rule {
 }
 
 const RULES: Record<SpecField, Rule> = {
-  alpha: (alpha) =>
-    alpha > 1 && alpha <= MAX_ALPHA
-      ? null
-      : message('input.range', { name: symbolOf('alpha'), low: 1, high: MAX_ALPHA }),
+  alpha: upTo(symbolOf('alpha'), MAX_ALPHA, 1),
   zF: fractionRule('zF'),
   xD: fractionRule('xD'),
   xB: fractionRule('xB'),
   q: (q) => (Math.abs(q) <= MAX_Q ? null : message('input.q', { max: MAX_Q })),
-  R: refluxRule(symbolOf('R')),
+  R: upTo(symbolOf('R'), MAX_REFLUX),
 };
 
 /** xB < zF < xD, as pairs. */
@@ -122,13 +114,13 @@ export function readSpec({ fields, exact }: SpecText, options: ColumnOptions = {
 
   const unsettled = inUse.filter((field) => values[field] === undefined || errors[field]);
   // With a table the engine ignores α, and 0 says so in a stored record.
-  const settled = { alpha: 0, ...values } as Spec;
+  const { R, ...separation } = { alpha: 0, ...values } as Spec;
   return {
     values,
     errors,
     unsettled,
-    separation: unsettled.every((field) => field === 'R') ? settled : null,
-    spec: unsettled.length === 0 ? settled : null,
+    separation: unsettled.every((field) => field === 'R') ? separation : null,
+    spec: unsettled.length === 0 ? { ...separation, R } : null,
   };
 }
 

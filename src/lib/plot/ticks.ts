@@ -17,3 +17,14 @@ export function ticksBetween(low: number, high: number, intervals: number): Tick
   }
   return ticks;
 }
+
+/** 1, 2 and 5 times each power of ten from low to high. */
+export function logTicks(low: number, high: number): Tick[] {
+  const ticks: Tick[] = [];
+  for (let exponent = Math.floor(Math.log10(low)); 10 ** exponent <= high; exponent++) {
+    for (const value of [1, 2, 5].map((m) => m * 10 ** exponent)) {
+      ticks.push({ value, text: fixed(value, Math.max(0, -exponent)) });
+    }
+  }
+  return ticks.filter(({ value }) => value >= low && value <= high);
+}

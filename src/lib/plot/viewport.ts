@@ -6,6 +6,8 @@ export interface Viewport {
   x1: number;
   y0: number;
   y1: number;
+  /** Spaces y by its logarithm. */
+  logY?: boolean;
 }
 
 export const UNIT_SQUARE: Viewport = { x0: 0, x1: 1, y0: 0, y1: 1 };

@@ -9,6 +9,9 @@ export function shownInput(field: SpecField, value: number): Term {
   return typed.text.length > usual.text.length ? typed : usual;
 }
 
-export function shownInputs(spec: Spec, options: ColumnOptions): Term[] {
-  return fieldsInUse(options).map((field) => shownInput(field, spec[field]));
+export function shownInputs(spec: Partial<Spec>, options: ColumnOptions): Term[] {
+  return fieldsInUse(options).flatMap((field) => {
+    const value = spec[field];
+    return value === undefined ? [] : shownInput(field, value);
+  });
 }

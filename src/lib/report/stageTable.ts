@@ -2,13 +2,10 @@ import { boilingCurve, type ColumnOptions, type Stage } from '../column';
 import { composition, decimal, fixed, orNoValue } from '../text/format';
 import type { Translate } from '../text/message';
 import { notation } from '../text/notation';
+import type { TableColumn } from '../text/rows';
 import { stageTags } from '../working/stage';
 
-export interface StageColumn {
-  id: 'n' | 'section' | 'y' | 'x' | 'temperature' | 'mark';
-  heading: string;
-  cell: (stage: Stage) => string;
-}
+type StageColumn = TableColumn<Stage>;
 
 function temperatureColumns({ table }: ColumnOptions): StageColumn[] {
   if (!table?.t) return [];

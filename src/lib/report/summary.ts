@@ -1,7 +1,8 @@
 import type { Calculation } from '../calculation';
+import type { ColumnOptions } from '../column';
 import { decimal, NO_VALUE, orNoValue } from '../text/format';
-import type { Message, Translate } from '../text/message';
-import { type Row, rowsToText } from '../text/rows';
+import { listOf, sentences, type Translate } from '../text/message';
+import { type Row, rowsToText, tableRows } from '../text/rows';
 import { timeText } from '../text/time';
 import { DUTIES, FLOWS, flowTerm, problemTerm, realFlowTerm } from '../working/balance';
 import { equalityText, type Term } from '../working/entry';
@@ -29,11 +30,8 @@ export interface Report {
   now: Date;
 }
 
-const listed = (terms: (Term | null)[]) =>
+export const listed = (terms: (Term | null)[]) =>
   terms.flatMap((each) => (each ? equalityText(each) : [])).join(', ');
-
-const sentences = (messages: Message[], t: Translate) =>
-  messages.map((each) => t(each)).join(t('common.space'));
 
 export function headerLine({ saved }: Report, t: Translate): string {
   return saved
@@ -77,9 +75,7 @@ function balanceLines(calculation: Calculation, t: Translate): string[] {
 
 function stageRows({ options, result }: Calculation, t: Translate): Row[] {
   if (result.stages.length === 0) return [];
-  const columns = stageColumns(options, t);
-  const rows = result.stages.map((stage) => columns.map(({ cell }) => cell(stage)));
-  return ['', columns.map(({ heading }) => heading), ...rows];
+  return ['', ...tableRows(stageColumns(options, t), result.stages)];
 }
 
 export function timeLine({ saved, now }: Report, t: Translate): string {
@@ -88,10 +84,12 @@ export function timeLine({ saved, now }: Report, t: Translate): string {
     : t('report.notSaved', { time: timeText(now) });
 }
 
+export function assumptionsLine(options: ColumnOptions, t: Translate): string {
+  return t('report.assumptions', { list: listOf(assumptionMessages(options), t) });
+}
+
 export function closingLines(report: Report, t: Translate): string[] {
-  const assumptions = assumptionMessages(report.calculation.options).map((each) => t(each));
-  const list = assumptions.join(t('common.comma'));
-  return ['', t('report.assumptions', { list }), timeLine(report, t)];
+  return ['', assumptionsLine(report.calculation.options, t), timeLine(report, t)];
 }
 
 export function summaryText(report: Report, t: Translate): string {

@@ -13,3 +13,11 @@ export type Translate = (message: MessageKey | Message, values?: MessageValues) 
 export function message(key: MessageKey, values?: MessageValues): Message {
   return { key, values };
 }
+
+export function sentences(messages: readonly Message[], t: Translate): string {
+  return messages.map((each) => t(each)).join(t('common.space'));
+}
+
+export function listOf(messages: readonly Message[], t: Translate): string {
+  return messages.map((each) => t(each)).join(t('common.comma'));
+}

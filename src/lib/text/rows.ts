@@ -2,6 +2,17 @@ import { plain } from './notation';
 
 export type Row = string | readonly string[];
 
+export interface TableColumn<Item> {
+  id: string;
+  heading: string;
+  cell: (item: Item) => string;
+}
+
+export function tableRows<Item>(columns: TableColumn<Item>[], items: readonly Item[]): Row[] {
+  const rows = items.map((item) => columns.map(({ cell }) => cell(item)));
+  return [columns.map(({ heading }) => heading), ...rows];
+}
+
 /** A spreadsheet runs a cell that starts with one of these, and a quote swallows later cells. */
 const ACTIVE_START = /^\s*[=+\-@"＝＋－＠]/;
 const NEGATIVE_NUMBER = /^-\d+(\.\d+)?$/;

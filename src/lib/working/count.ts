@@ -28,6 +28,10 @@ export function liquidTerm({ n, x }: Stage): Term {
   return term(`x_${n}`, x, composition);
 }
 
+export function vapourTerm(n: number, y: number): Term {
+  return term(`y_${n}`, y, composition);
+}
+
 export function efficiencyTerm(symbol: string, value: number): Term {
   return term(symbol, value, () => asTyped(value) ?? decimal(value));
 }

@@ -70,6 +70,10 @@ export function equalityText(shown: Term): string {
   return `${shown.symbol} = ${amountText(shown)}`;
 }
 
+export function leadsToText(known: Term, found: Term): string {
+  return `${equalityText(known)}  →  ${equalityText(found)}`;
+}
+
 type Title = MessageKey | Message | null;
 
 function titleOf(title: Title): Message | undefined {

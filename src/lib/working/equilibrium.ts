@@ -1,7 +1,7 @@
 import { type ColumnOptions, type EquilibriumTable, MeasuredCurve } from '../column';
 import { pointText } from '../text/format';
 import type { Message } from '../text/message';
-import { type Entry, equalityText, inputTerm, remark, statement, step, type Term } from './entry';
+import { type Entry, inputTerm, leadsToText, remark, statement, step, type Term } from './entry';
 import { liquidFormula, vapourFormula } from './formulas';
 
 /** The source of the equilibrium curve. */
@@ -24,10 +24,7 @@ export function equilibriumEntries(
 ): Entry[] {
   const [known, found] = wanted === 'x' ? [y, x] : [x, y];
   if (options.table) {
-    return [
-      statement(title, `${equalityText(known)}  →  ${equalityText(found)}`),
-      neighboursRemark(options.table, x.value),
-    ];
+    return [statement(title, leadsToText(known, found)), neighboursRemark(options.table, x.value)];
   }
   const formula = wanted === 'x' ? liquidFormula('y') : vapourFormula('x');
   return [step(title, found, formula, { x, y, alpha: inputTerm('alpha', spec.alpha) })];

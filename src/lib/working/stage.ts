@@ -1,12 +1,13 @@
 import type { Calculation } from '../calculation';
-import { cascadeOf, operatingVapour, type Stage, stageRole } from '../column';
+import { cascadeOf, type ColumnOptions, operatingVapour, type Stage, stageRole } from '../column';
 import { composition, pointText } from '../text/format';
-import { type Message, message } from '../text/message';
-import { countEntries, efficiencyTerm, liquidTerm } from './count';
+import { type Message, message, type Translate } from '../text/message';
+import { countEntries, efficiencyTerm, liquidTerm, vapourTerm } from './count';
 import {
   type Entry,
   equalityText,
   inputTerm,
+  leadsToText,
   remark,
   statement,
   step,
@@ -17,8 +18,6 @@ import {
 } from './entry';
 import { equilibriumEntries } from './equilibrium';
 import { equationOf } from './lines';
-
-const vapourTerm = (n: number, y: number) => term(`y_${n}`, y, composition);
 
 /** The step from a stage's liquid to the operating line in force there. */
 function operatingStep(
@@ -45,7 +44,7 @@ function murphreeEntries(calculation: Calculation, stage: Stage, efficiency: num
   const entering = term('y_op', operatingVapour(lines, stage.x), composition);
   const terms = { ideal, entering, E: efficiencyTerm('E_MV', efficiency) };
   return [
-    statement('working.stage.horizontalTray', `${equalityText(y)}  →  ${equalityText(x)}`),
+    statement('working.stage.horizontalTray', leadsToText(y, x)),
     ...equilibriumEntries(calculation, message('working.stage.ideal'), 'y', { x, y: ideal }),
     operatingStep(calculation, stage, 'working.stage.entering', entering),
     step('working.stage.murphree', y, 'entering + E * (ideal - entering)', terms),
@@ -76,7 +75,7 @@ function feedEntries({ spec, result }: Calculation, stage: Stage): Entry[] {
 }
 
 /** What sets a stage apart from a plain tray. */
-export function stageTags(stage: Stage, options: Calculation['options']): Message[] {
+export function stageTags(stage: Stage, options: ColumnOptions): Message[] {
   const role = stageRole(stage, options);
   return [
     ...(role === 'tray' ? [] : [message(`result.role.${role}`)]),
@@ -84,20 +83,23 @@ export function stageTags(stage: Stage, options: Calculation['options']): Messag
   ];
 }
 
-export function stageWorking(calculation: Calculation, stage: Stage): Working {
+export function stageTitle(stage: Stage, options: ColumnOptions, t: Translate): string {
+  const names = [message('result.stage', { n: stage.n }), ...stageTags(stage, options)];
+  return names.map((name) => t(name)).join(' · ');
+}
+
+/** The evidence for one stage. */
+export function stageEntries(calculation: Calculation, stage: Stage): Entry[] {
   const { n, yNext } = stage;
   const { condenser = 'total' } = calculation.options;
-  return {
-    title: message('result.stage', { n }),
-    entries: [
-      ...(n === 1 ? [remark(`working.stage.top.${condenser}`)] : []),
-      ...horizontalEntries(calculation, stage),
-      ...feedEntries(calculation, stage),
-      ...(yNext === null
-        ? [remark('working.stage.last', { n }), ...countEntries(calculation)]
-        : [operatingStep(calculation, stage, 'working.stage.vertical', vapourTerm(n + 1, yNext))]),
-    ],
-  };
+  return [
+    ...(n === 1 ? [remark(`working.stage.top.${condenser}`)] : []),
+    ...horizontalEntries(calculation, stage),
+    ...feedEntries(calculation, stage),
+    ...(yNext === null
+      ? [remark('working.stage.last', { n }), ...countEntries(calculation)]
+      : [operatingStep(calculation, stage, 'working.stage.vertical', vapourTerm(n + 1, yNext))]),
+  ];
 }
 
 export function feedWorking(calculation: Calculation): Working {

@@ -1,7 +1,7 @@
 import type { Calculation } from '../calculation';
 import { type ColumnOptions, MAX_REFLUX, MAX_STAGES, stageCounts } from '../column';
 import { decimal, refluxRatio } from '../text/format';
-import { type Message, message } from '../text/message';
+import { listOf, type Message, message, type Translate } from '../text/message';
 
 /** R/Rmin as a figure, or in words when Rmin is 0. */
 export function ratioMessage(ratio: number | null): Message {
@@ -45,6 +45,12 @@ export function optionMessages({ table, murphree, overall, condenser }: ColumnOp
   if (overall) named.push(message('option.overall', { value: overall }));
   if (condenser === 'partial') named.push(message('option.partialCondenser'));
   return named;
+}
+
+/** The line that names the options beside a result. Null for the default model. */
+export function modelText(options: ColumnOptions, t: Translate): string | null {
+  const text = listOf(optionMessages(options), t);
+  return text ? t('common.labelled', { label: t('model.title'), text }) : null;
 }
 
 /** Everything that the model assumes, the defaults included. */

@@ -1,39 +1,27 @@
-import type { Ref } from 'react';
-import type { View } from 'react-native';
-
-import { Entries } from '@/components/working/Entries';
 import { themedStyles } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
-import type { Calculation } from '@/lib/calculation';
-import type { Stage } from '@/lib/column';
-import { stageTags, stageWorking } from '@/lib/working/stage';
 import { RADIUS, SPACE } from '@/theme';
-import { Row, Stack } from '@/ui/Flex';
+import { type FlexProps, Row, Stack } from '@/ui/Flex';
 import { IconButton } from '@/ui/IconButton';
 import { Heading } from '@/ui/Text';
 
-interface Props {
-  calculation: Calculation;
-  stage: Stage;
+interface Props extends FlexProps {
+  title: string;
   onClose: () => void;
-  ref: Ref<View>;
 }
 
-/** The evidence for one stage. */
-export function StageDetail({ calculation, stage, onClose, ref }: Props) {
+export function RowDetail({ title, onClose, children, ...rest }: Props) {
   const t = useTranslate();
   const styles = useStyles();
-  const { title, entries } = stageWorking(calculation, stage);
-  const names = [title, ...stageTags(stage, calculation.options)].map((name) => t(name));
   return (
-    <Stack ref={ref} gap="none" testID="stage-detail" style={styles.detail}>
+    <Stack {...rest} gap="none" style={styles.detail}>
       <Row style={styles.header}>
         <Heading level={3} variant="strong">
-          {names.join(' · ')}
+          {title}
         </Heading>
         <IconButton icon="x" tone="soft" label={t('common.close')} onPress={onClose} />
       </Row>
-      <Entries entries={entries} />
+      {children}
     </Stack>
   );
 }

@@ -1,0 +1,59 @@
+import { StyleSheet } from 'react-native';
+
+import { Chart } from '@/components/plot/Chart';
+import { Explained } from '@/components/working/Explained';
+import { useTranslate } from '@/hooks/useTranslate';
+import type { Column } from '@/lib/column';
+import { columnDiagram } from '@/lib/diagram/column';
+import { offChartMessage } from '@/lib/diagram/crossings';
+import { calculationAt } from '@/lib/reflux/limits';
+import type { Tradeoff } from '@/lib/reflux/tradeoffs';
+import { decimal } from '@/lib/text/format';
+import { sentences } from '@/lib/text/message';
+import { gillilandWorking } from '@/lib/working/reflux';
+import { obstacleMessages } from '@/lib/working/verdict';
+import { Row, Stack } from '@/ui/Flex';
+import { Icon } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
+
+import { AdoptButton } from './AdoptButton';
+
+function Fact({ name, value, opens }: { name: string; value: number | null; opens?: boolean }) {
+  if (value === null) return null;
+  return (
+    <Row gap="hair">
+      <Text variant="small">{name}</Text>
+      {opens && <Icon name="chevron-right" tone="soft" size={14} />}
+      <Text variant="number" style={styles.value}>
+        {decimal(value)}
+      </Text>
+    </Row>
+  );
+}
+
+/** What one candidate buys, with its diagram. */
+export function CandidateDetail({ column, row }: { column: Column; row: Tradeoff }) {
+  const t = useTranslate();
+  const calculation = calculationAt(column, row.R);
+  const obstacles = obstacleMessages(calculation).concat(offChartMessage(calculation) ?? []);
+  return (
+    <Stack>
+      <Chart testID="mini-chart" diagram={columnDiagram(calculation, t)} maxWidth={280} />
+      {obstacles.length > 0 && <Text variant="small">{sentences(obstacles, t)}</Text>}
+      <Stack gap="none">
+        <Fact name={t('reflux.saved')} value={row.stagesSaved} />
+        <Fact name={t('reflux.added')} value={row.vapourAdded} />
+        <Fact name="N(R+1)" value={row.effort} />
+        {row.gilliland !== null && (
+          <Explained testID="gilliland" explain={() => gillilandWorking(column, row.R)}>
+            <Fact name={t('reflux.stepped')} value={row.totalStages} />
+            <Fact name={t('reflux.gilliland')} value={row.gilliland} opens />
+          </Explained>
+        )}
+      </Stack>
+      <AdoptButton R={row.R} testID="adopt" />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ value: { marginLeft: 'auto', flexShrink: 0 } });

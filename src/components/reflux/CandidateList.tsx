@@ -1,0 +1,70 @@
+import type { Ref } from 'react';
+import type { View } from 'react-native';
+
+import { OpeningTable } from '@/components/table/OpeningTable';
+import { RowDetail } from '@/components/table/RowDetail';
+import type { ColumnLooks } from '@/components/table/sizedColumns';
+import { useTranslate } from '@/hooks/useTranslate';
+import type { Column } from '@/lib/column';
+import type { Tradeoff } from '@/lib/reflux/tradeoffs';
+import { candidateColumns, sweepText } from '@/lib/report/sweep';
+import { equalityText, quantityTerm } from '@/lib/working/entry';
+import { copyWithToast } from '@/state/export';
+import { Card } from '@/ui/Card';
+import { Chip } from '@/ui/Chip';
+import { Notice } from '@/ui/Notice';
+
+import { CandidateDetail } from './CandidateDetail';
+
+const STATUS_TONES = { feasible: 'rect', pinch: 'q', insufficient: 'error' } as const;
+
+const LOOKS: ColumnLooks<Tradeoff> = {
+  status: { wordWidth: 74, toneOf: ({ status }) => STATUS_TONES[status] },
+};
+
+interface Props {
+  column: Column;
+  rows: readonly Tradeoff[];
+  open: number | null;
+  onOpen: (index: number | null) => void;
+  detailRef: Ref<View>;
+}
+
+export function CandidateList({ column, rows, open, onOpen, detailRef }: Props) {
+  const t = useTranslate();
+  const row = rows[open ?? -1];
+  return (
+    <Card tight title={t('reflux.candidates')} note={t('reflux.candidatesNote')} testID="sweep">
+      <OpeningTable
+        items={rows}
+        columns={candidateColumns(t)}
+        looks={LOOKS}
+        isMarked={({ isLeastEffort }) => isLeastEffort}
+        markNote={t('reflux.leastEffort')}
+        testIdOf={(index) => `candidate-${index}`}
+        open={open}
+        onOpen={onOpen}
+      >
+        {row && (
+          <RowDetail
+            ref={detailRef}
+            testID="tradeoff"
+            title={equalityText(quantityTerm('R', row.R))}
+            onClose={() => onOpen(null)}
+          >
+            <CandidateDetail column={column} row={row} />
+          </RowDetail>
+        )}
+      </OpeningTable>
+      {rows.some(({ isLeastEffort }) => isLeastEffort) && (
+        <Notice icon="star" text={t('reflux.leastEffortNote')} />
+      )}
+      <Chip
+        icon="copy"
+        text={t('reflux.copy')}
+        testID="copy-sweep"
+        onPress={() => copyWithToast(sweepText(column, rows, t), 'reflux.copied')}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,77 @@
+import { StyleSheet } from 'react-native';
+
+import { useTranslate } from '@/hooks/useTranslate';
+import {
+  RANGE_FIELDS,
+  RANGE_SYMBOLS,
+  RANGE_UNITS,
+  type RangeReading,
+  type RangeUnit,
+} from '@/lib/input/range';
+import { suggestedRange } from '@/lib/reflux/suggestion';
+import { chooseRangeUnit, typeRange, useReflux } from '@/state/reflux';
+import { Chip } from '@/ui/Chip';
+import { Choice } from '@/ui/Choice';
+import { Field } from '@/ui/Field';
+import { FieldError } from '@/ui/FieldError';
+import { Row, Stack } from '@/ui/Flex';
+import { Notice } from '@/ui/Notice';
+import { scaled } from '@/ui/typeface';
+
+interface Props {
+  unit: RangeUnit;
+  Rmin: number;
+  errors: RangeReading['errors'];
+}
+
+export function RangeFields({ unit, Rmin, errors }: Props) {
+  const t = useTranslate();
+  const text = useReflux((reflux) => reflux.range);
+  const suggestion = suggestedRange(unit, Rmin);
+  return (
+    <Stack>
+      <Row wrap style={styles.fields}>
+        {RANGE_FIELDS.map((field) => (
+          <Field
+            key={field}
+            name={field}
+            symbol={RANGE_SYMBOLS[field]}
+            label={t(`reflux.field.${field === 'count' || unit === 'R' ? field : 'multiple'}`)}
+            value={text[field] ?? ''}
+            invalid={!!errors[field]}
+            onChangeText={(typed) => typeRange({ [field]: typed })}
+            style={styles.field}
+          />
+        ))}
+      </Row>
+      {RANGE_FIELDS.map((field) => (
+        <FieldError key={field} name={field} error={errors[field]} />
+      ))}
+      <Row wrap style={styles.controls}>
+        <Choice
+          name="range-unit"
+          label={t('reflux.unit')}
+          options={RANGE_UNITS}
+          textOf={(option) => t(`reflux.units.${option}`)}
+          chosen={unit}
+          unavailable={Rmin === 0 ? 'multiple' : null}
+          onChoose={chooseRangeUnit}
+        />
+        {suggestion && (
+          <Chip
+            text={t('reflux.suggest')}
+            testID="suggest-range"
+            onPress={() => typeRange(suggestion)}
+          />
+        )}
+      </Row>
+      {Rmin === 0 && <Notice text={t('reflux.noMultiples')} />}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { alignItems: 'stretch', gap: 6 },
+  field: { flexGrow: 1, flexBasis: scaled(90) },
+  controls: { justifyContent: 'space-between' },
+});

@@ -1,0 +1,100 @@
+import { useDeferredValue, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { NeedsInputs } from '@/components/shell/NeedsInputs';
+import { useDraftReading } from '@/hooks/useDraftReading';
+import { useIsWide } from '@/hooks/useIsWide';
+import { useReveal } from '@/hooks/useReveal';
+import { useTranslate } from '@/hooks/useTranslate';
+import { candidatesOf, prepareColumn } from '@/lib/column';
+import { readRange } from '@/lib/input/range';
+import { type BoundedColumn, withLimits } from '@/lib/reflux/limits';
+import { tradeoffsOf } from '@/lib/reflux/tradeoffs';
+import { openCandidate, useReflux } from '@/state/reflux';
+import { SPACE, TOUCH } from '@/theme';
+import { Disclosure } from '@/ui/Disclosure';
+import { Notice } from '@/ui/Notice';
+import { Screen } from '@/ui/Screen';
+import { Scroller } from '@/ui/Scroller';
+
+import { CandidateList } from './CandidateList';
+import { CurveCard } from './CurveCard';
+import { LimitSections } from './LimitSections';
+import { RangeFields } from './RangeFields';
+import { RefluxForStages } from './RefluxForStages';
+import { SeparationCard } from './SeparationCard';
+
+function Comparison({ column, currentR }: { column: BoundedColumn; currentR?: number }) {
+  const t = useTranslate();
+  const isWide = useIsWide();
+  const { frameRef, scrollRef, contentRef, targetRef, reveal } = useReveal(TOUCH + SPACE.tight);
+  const text = useReflux((reflux) => reflux.range);
+  const unit = useReflux((reflux) => (column.Rmin > 0 ? reflux.unit : 'R'));
+  const open = useReflux((reflux) => reflux.open);
+
+  const { rows, errors } = useMemo(() => {
+    const { range, errors } = readRange(text, unit, column.Rmin);
+    return { rows: range ? tradeoffsOf(column, candidatesOf(column, range)) : [], errors };
+  }, [column, text, unit]);
+  // The list follows a keystroke's first paint, which has the curve.
+  const listed = useDeferredValue(rows);
+
+  const openAndReveal = (index: number | null) => {
+    openCandidate(index);
+    reveal();
+  };
+  const curve = (
+    <CurveCard
+      {...{ column, currentR, open }}
+      candidates={rows}
+      onOpen={isWide ? openAndReveal : openCandidate}
+      onShowRow={reveal}
+    />
+  );
+
+  return (
+    <View ref={frameRef} collapsable={false} style={styles.frame}>
+      <Scroller ref={scrollRef} contentRef={contentRef}>
+        <SeparationCard column={column} />
+        <RangeFields unit={unit} Rmin={column.Rmin} errors={errors} />
+        {!isWide && curve}
+        {listed.length > 0 ? (
+          <CandidateList
+            {...{ column, open }}
+            rows={listed}
+            onOpen={openAndReveal}
+            detailRef={targetRef}
+          />
+        ) : (
+          <Notice text={t('reflux.hint')} />
+        )}
+        <LimitSections column={column} />
+        <Disclosure title={t('reflux.backwards.title')} testID="backwards">
+          <RefluxForStages column={column} />
+        </Disclosure>
+      </Scroller>
+      {isWide && <Scroller tabIndex={0}>{curve}</Scroller>}
+    </View>
+  );
+}
+
+export function RefluxScreen() {
+  const t = useTranslate();
+  const { reading, options } = useDraftReading();
+  const { separation, unsettled, values } = reading;
+  const column = useMemo(
+    () => separation && withLimits(prepareColumn(separation, options)),
+    [separation, options]
+  );
+  return (
+    <Screen title={t('reflux.title')}>
+      {column ? (
+        <Comparison column={column} currentR={values.R} />
+      ) : (
+        <NeedsInputs missing={unsettled.filter((field) => field !== 'R')} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { flex: 1, flexDirection: 'row' } });

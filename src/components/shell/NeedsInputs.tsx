@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+
+import { useTranslate } from '@/hooks/useTranslate';
+import type { SpecField } from '@/lib/input/spec';
+import { symbolList } from '@/lib/quantities';
+import { Button } from '@/ui/Button';
+import { Placeholder } from '@/ui/Placeholder';
+import { Scroller } from '@/ui/Scroller';
+
+interface Props {
+  missing: SpecField[];
+  onGo?: () => void;
+}
+
+/** For a screen that works on the Workbench's column, while that has none. */
+export function NeedsInputs({ missing, onGo = () => router.navigate('/') }: Props) {
+  const t = useTranslate();
+  return (
+    <Scroller>
+      <Placeholder
+        testID="needs-inputs"
+        title={t('workbench.neededTitle')}
+        text={t('workbench.needed', { list: symbolList(missing, t) })}
+      >
+        <Button kind="main" label={t('common.toWorkbench')} testID="edit-inputs" onPress={onGo} />
+      </Placeholder>
+    </Scroller>
+  );
+}

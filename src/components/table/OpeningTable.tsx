@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useGradualCount } from '@/hooks/useGradualCount';
+import type { TableColumn } from '@/lib/text/rows';
+import { TOUCH } from '@/theme';
+
+import { type ColumnLooks, sizedColumns } from './sizedColumns';
+import { TableHeadings, TableRow } from './TableRow';
+
+interface Props<Item> {
+  items: readonly Item[];
+  columns: readonly TableColumn<Item>[];
+  looks: ColumnLooks<Item>;
+  isMarked: (item: Item) => boolean;
+  /** Written under a marked row's cells. */
+  markNote?: string;
+  testIdOf: (index: number) => string;
+  open: number | null;
+  onOpen: (index: number) => void;
+  /** Shown under the open row. */
+  children: ReactNode;
+}
+
+/** A table whose rows open. Rows that are not built yet keep their room. */
+export function OpeningTable<Item>(props: Props<Item>) {
+  const { items, looks, isMarked, markNote, testIdOf, open, onOpen, children } = props;
+  const columns = sizedColumns(props.columns, looks, items);
+  const built = useGradualCount(items);
+
+  const rows = items.flatMap((item, index) => {
+    const isOpen = index === open;
+    if (index >= built && !isOpen) return [];
+    const row = (
+      <TableRow
+        key={index}
+        {...{ item, index, columns, isOpen, onOpen }}
+        isMarked={isMarked(item)}
+        note={isMarked(item) ? markNote : undefined}
+        testID={testIdOf(index)}
+      />
+    );
+    if (!isOpen) return row;
+    const skipped = <View key="skipped" style={{ height: Math.max(0, index - built) * TOUCH }} />;
+    return [skipped, row, <View key="detail">{children}</View>];
+  });
+
+  const unbuilt = items.length - Math.max(built, (open ?? 0) + 1);
+  return (
+    <View>
+      <TableHeadings columns={columns} />
+      {rows}
+      <View style={{ height: Math.max(0, unbuilt) * TOUCH }} />
+    </View>
+  );
+}

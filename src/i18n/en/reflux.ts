@@ -1,0 +1,69 @@
+export const reflux = {
+  title: 'Reflux comparison',
+  compare: 'Compare reflux',
+  editInputs: 'Edit inputs',
+  field: { rLow: 'from', rHigh: 'to', multiple: '÷ R_min', count: 'candidates' },
+  unit: 'The range is in',
+  units: { R: 'R', multiple: 'Multiples of R_min' },
+  noMultiples: 'R_min is 0 for this column, so the range cannot be given in multiples of it.',
+  multipleTooHigh: '%{name} comes to R = %{R}, and R can be at most %{max}. Lower it.',
+  suggest: 'Suggest a range',
+  hint: 'Type a range and 2 to 50 candidates, or tap “Suggest a range”. The list appears here.',
+  candidates: 'Candidates',
+  candidatesNote: 'Stages include the reboiler. Tap a row to see or adopt it.',
+  status: 'Status',
+  stages: 'Stages',
+  showRow: 'Show the row for R = %{R}',
+  saved: 'Stages saved on the row before',
+  added: 'Vapour added, V′/F',
+  stepped: 'Stages by stepping',
+  gilliland: 'Gilliland’s estimate',
+  gillilandText:
+    'A correlation for theoretical stages, here in Molokanov’s form. It is a quick estimate: the stepped count is the answer.',
+  leastEffort: '★ Fewest N(R+1)',
+  leastEffortNote:
+    'The fewest N(R+1) is the textbook rule of thumb for weighing stages against vapour. It is not design advice.',
+  adopt: 'Adopt R = %{R}',
+  copy: 'Copy as a table',
+  copied: 'Comparison copied',
+  overCap: 'over 200',
+  curve: {
+    title: 'Stages against R',
+    x: 'R, reflux ratio',
+    y: 'N, stages',
+    logY: 'N, stages (log scale)',
+    usual: '%{low}–%{high} R_min',
+    total: 'Total reflux %{stages}',
+    current: 'Workbench R = %{R}',
+    currentBeyond: 'Workbench R = %{R}, off to the right',
+    spoken: 'Curve of stages against the reflux ratio.',
+  },
+  lowEnd: {
+    pinch:
+      'At R_min the lines touch the equilibrium curve. Steps shrink to nothing at that pinch, so the count runs away.',
+    vapour:
+      'There is no pinch: at R_min the lower section runs out of vapour first, so the curve ends at a finite count, %{stages}.',
+    zero: 'There is no pinch: y* already reaches x_D, so R_min is 0 and the curve ends at a finite count, %{stages}.',
+  },
+  highEnd:
+    'As R grows the lines close on the diagonal and the steps can get no larger, so the count levels off at %{stages}.',
+  highEndOverCap:
+    'Even total reflux needs over 200 stages (N_min = %{Nmin}), so no count can be drawn.',
+  limit: { minimum: 'Minimum reflux', total: 'Total reflux' },
+  total: {
+    steps: 'Both operating lines are the diagonal, so y_{n+1} = x_n',
+    whyDifferent:
+      'The two agree on the whole steps, and differ only in how they measure the last one. Stepping takes its fraction along x, and Fenske’s equation along ln[x/(1 − x)].',
+    noFenske: 'Fenske’s equation needs a constant α, so with a table the stepped count is N_min.',
+    realTrays:
+      'The stepped count is higher because it is of real trays. N_min is of equilibrium stages.',
+  },
+  backwards: {
+    title: 'I have N stages: what R?',
+    field: { total: 'stages, with the reboiler', partial: 'stages, with condenser and reboiler' },
+    found: 'The least reflux is R = %{R} (%{ratio}). It needs %{stages} stages.',
+    needsMore: 'No reflux is enough: even R = %{max} needs %{stages} stages.',
+    unworkable: 'No reflux is enough: even R = %{max} gives no feasible column.',
+    needsFewer: 'Any workable reflux needs fewer: at most %{stages} stages, right above R_min.',
+  },
+};
