@@ -41,6 +41,7 @@ export const app = {
       'x_D is beyond the azeotrope at x = %{x}, where vapour and liquid are alike and no stage can pass. Lower x_D.',
     azeotropeBelow:
       'x_B is beyond the azeotrope at x = %{x}, where vapour and liquid are alike and no stage can pass. Raise x_B.',
+    ambiguousComma: 'The comma in %{typed} can be read two ways. Type %{large} or %{small}.',
     titleEmpty: 'Type a name for it.',
     titleLong: 'Use at most %{max} characters. This has %{length}.',
     flipSign: 'Change the sign of %{name}',

@@ -1,7 +1,10 @@
 import { app } from './app';
+import { check } from './check';
 import { column } from './column';
+import { model } from './model';
+import { problem } from './problem';
 import { quantity } from './quantity';
 import { reflux } from './reflux';
 import { working } from './working';
 
-export const en = { ...app, ...column, quantity, reflux, working };
+export const en = { ...app, ...column, check, model, problem, quantity, reflux, working };

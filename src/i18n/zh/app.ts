@@ -1,7 +1,6 @@
 import type { app as english } from '../en/app';
-import type { Translation } from '../types';
 
-export const app: Translation<typeof english> = {
+export const app: typeof english = {
   common: {
     appName: '塔阶',
     pageTitle: '塔阶：精馏图解法，步步有据',
@@ -41,6 +40,7 @@ export const app: Translation<typeof english> = {
       '在 z_F 处气相并不比液相浓，进料已达到或越过恒沸点。请检查 z_F，或改用另一组分的组成。',
     azeotropeAbove: 'x_D 越过了恒沸点 x = %{x}。该处气液组成相同，梯级无法跨过，请减小 x_D。',
     azeotropeBelow: 'x_B 越过了恒沸点 x = %{x}。该处气液组成相同，梯级无法跨过，请增大 x_B。',
+    ambiguousComma: '%{typed} 中的逗号有两种读法，请输入 %{large} 或 %{small}。',
     titleEmpty: '请输入名称。',
     titleLong: '最多 %{max} 个字符，现有 %{length} 个。',
     flipSign: '切换 %{name} 的正负号',

@@ -1,7 +1,6 @@
 import type { column as english } from '../en/column';
-import type { Translation } from '../types';
 
-export const column: Translation<typeof english> = {
+export const column: typeof english = {
   status: { feasible: '可行', pinch: '夹点', insufficient: '回流比不足' },
   feedState: {
     subcooled: '冷液体',

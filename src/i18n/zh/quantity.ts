@@ -1,7 +1,6 @@
 import type { quantity as english } from '../en/quantity';
-import type { Translation } from '../types';
 
-export const quantity: Translation<typeof english> = {
+export const quantity: typeof english = {
   alpha: '相对挥发度',
   zF: '进料组成（摩尔分数）',
   xD: '馏出液组成（摩尔分数）',
@@ -13,6 +12,7 @@ export const quantity: Translation<typeof english> = {
   wF: '进料组成（质量分数）',
   wD: '馏出液组成（质量分数）',
   wB: '釜液组成（质量分数）',
+  MRatio: '两组分摩尔质量之比',
   MF: '进料的平均摩尔质量',
   MD: '馏出液的平均摩尔质量',
   MB: '釜液的平均摩尔质量',
@@ -33,6 +33,7 @@ export const quantity: Translation<typeof english> = {
   B: '釜液流量',
   massB: '釜液的质量流量',
   DF: '馏出液采出率',
+  massDF: '馏出液采出率（按质量）',
   recoveryLight: '塔顶易挥发组分回收率',
   recoveryHeavy: '塔釜难挥发组分回收率',
   L: '精馏段液相流量（回流量）',

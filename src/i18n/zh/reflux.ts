@@ -1,7 +1,6 @@
 import type { reflux as english } from '../en/reflux';
-import type { Translation } from '../types';
 
-export const reflux: Translation<typeof english> = {
+export const reflux: typeof english = {
   title: '回流比对比',
   compare: '对比回流比',
   editInputs: '修改输入',

@@ -1,7 +1,6 @@
 import type { working as english } from '../en/working';
-import type { Translation } from '../types';
 
-export const working: Translation<typeof english> = {
+export const working: typeof english = {
   open: '查看计算过程',
   neighbours: '由数据点 %{below} 与 %{above} 之间的光滑曲线读出。',
   line: {

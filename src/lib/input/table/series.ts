@@ -1,0 +1,112 @@
+import type { MessageKey } from '@/i18n';
+
+import { type Message, message, type MessageValues } from '../../text/message';
+import { headerCells, type NumberCell, roleOf, type TextLine } from './cells';
+
+/** Why a table cannot be read. It is thrown inside this folder, and never leaves it. */
+export class Refusal extends Error {
+  readonly reason: Message;
+
+  constructor(key: MessageKey, values?: MessageValues) {
+    super(key);
+    this.reason = message(key, values);
+  }
+}
+
+/** One variable's values, whether they were a column or a row. */
+export interface Series {
+  label: string;
+  cells: NumberCell[];
+}
+
+export interface Layout {
+  series: Series[];
+  /** Where each point stood in the text, for messages. */
+  places: Message[];
+}
+
+const rowPlace = ({ row }: TextLine) => message('model.table.row', { row });
+
+function refuseBroken(lines: readonly TextLine[]): void {
+  const line = lines.find(({ broken }) => broken);
+  if (line?.broken)
+    throw new Refusal('model.table.notNumber', { place: rowPlace(line), cell: line.broken });
+}
+
+/** Rows that start with x, y and T. A book may break such a table into several blocks. */
+function labelledRows(lines: readonly TextLine[]): Layout | null {
+  const rowsOf = (role: string) =>
+    lines.filter(({ label, numbers }) => roleOf(label) === role && numbers.length > 0);
+  const [x, y] = [rowsOf('x'), rowsOf('y')];
+  if (x.length === 0 || y.length === 0) return null;
+  const temperatures = rowsOf('t').filter(({ numbers }, i) => i > 0 || numbers.length > 1);
+  refuseBroken([...x, ...y, ...temperatures]);
+
+  const count = x.flatMap(({ numbers }) => numbers).length;
+  const series = [x, y, temperatures].flatMap(([first, ...rest]) => {
+    if (!first) return [];
+    const cells = [first, ...rest].flatMap(({ numbers }) => numbers);
+    if (cells.length === count) return { label: first.label, cells };
+    throw new Refusal('model.table.ragged', {
+      place: rowPlace(first),
+      found: cells.length,
+      usual: count,
+    });
+  });
+  return { series, places: pointPlaces(count) };
+}
+
+function pointPlaces(count: number): Message[] {
+  return Array.from({ length: count }, (_, i) => message('model.table.point', { n: i + 1 }));
+}
+
+function commonest<T>(values: readonly T[]): T | undefined {
+  const counts = new Map<T, number>();
+  for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
+  return [...counts].sort((a, b) => b[1] - a[1])[0]?.[0];
+}
+
+/** The lines of numbers, without titles, headers and notes, even ones that have a number in them. */
+function dataLines(lines: readonly TextLine[]): TextLine[] {
+  const numeric = lines.filter(({ numbers }) => numbers.length > 0);
+  const shapeOf = ({ label, numbers }: TextLine) => `${label !== ''} ${numbers.length}`;
+  const usual = commonest(numeric.map(shapeOf));
+  const isData = (line: TextLine) =>
+    line.numbers.length > 0 && (!line.hasWords || line.label === '' || shapeOf(line) === usual);
+  const body = lines.slice(lines.findIndex(isData), lines.findLastIndex(isData) + 1);
+  return body.filter(({ numbers, broken }) => numbers.length > 0 || broken);
+}
+
+/** A table of rows has one for each of x, y and T at the most. */
+const MOST_ROWS = 3;
+
+/** The ways that the lines can be read, the likelier first. */
+export function layoutsOf(lines: readonly TextLine[]): Layout[] {
+  const labelled = labelledRows(lines);
+  if (labelled) return [labelled];
+
+  const data = dataLines(lines);
+  const usual = commonest(data.map(({ numbers }) => numbers.length));
+  if (!usual) throw new Refusal('model.table.noNumbers');
+  refuseBroken(data);
+  const odd = data.find(({ numbers }) => numbers.length !== usual);
+  if (odd)
+    throw new Refusal('model.table.ragged', {
+      place: rowPlace(odd),
+      found: odd.numbers.length,
+      usual,
+    });
+
+  const above = lines.filter(({ row }) => row < data[0]!.row);
+  const headers = above.map(({ text }) => headerCells(text, usual)).filter((cells) => !!cells);
+  const columns = Array.from({ length: usual }, (_, i) => ({
+    label: headers.map((cells) => cells[i]).join(' '),
+    cells: data.map(({ numbers }) => numbers[i]!),
+  }));
+  const byColumn = { series: columns, places: data.map(rowPlace) };
+  if (headers.length > 0 || data.length > MOST_ROWS || usual < MOST_ROWS) return [byColumn];
+
+  const rows = data.map(({ label, numbers }) => ({ label, cells: numbers }));
+  const byRow = { series: rows, places: pointPlaces(usual) };
+  return usual > data.length ? [byRow] : [byColumn, byRow];
+}
