@@ -22,7 +22,7 @@ import {
   termsOf,
   type Working,
 } from './entry';
-import { type CurveSource, equilibriumEntries, neighboursRemark } from './equilibrium';
+import { type CurveSource, equilibriumEntries } from './equilibrium';
 import { evaluate, parseExpression } from './expression';
 import { FORMULAS } from './formulas';
 
@@ -30,27 +30,29 @@ interface PinchSource extends CurveSource {
   spec: Pick<Separation, 'alpha' | 'zF' | 'q'>;
 }
 
-/** How the q-line's meeting with the curve is found. */
-export function pinchEntries(source: PinchSource, pinch: Point): Entry[] {
+function pinchTerms({ x, y }: Point) {
+  return { x: quantityTerm('xPinch', x), y: quantityTerm('yPinch', y) };
+}
+
+function onCurve(source: PinchSource, wanted: 'x' | 'y', pinch: Point): Entry[] {
+  return equilibriumEntries(source, message('working.pinch.onCurve'), wanted, pinchTerms(pinch));
+}
+
+/** How x is found where the q-line meets the curve. */
+export function pinchLiquidEntries(source: PinchSource, pinch: Point): Entry[] {
   const { spec, options } = source;
   const inputs = termsOf(spec, inputTerm);
-  const pair = { x: quantityTerm('xPinch', pinch.x), y: quantityTerm('yPinch', pinch.y) };
-  const onCurve = (wanted: 'x' | 'y') =>
-    equilibriumEntries(source, message('working.pinch.onCurve'), wanted, pair);
+  const pair = pinchTerms(pinch);
 
   const state = feedStateOf(spec.q);
   if (state === 'saturatedLiquid') {
-    return [step('working.pinch.vertical', pair.x, 'zF', inputs), ...onCurve('y')];
+    return [step('working.pinch.vertical', pair.x, 'zF', inputs)];
   }
   if (state === 'saturatedVapour') {
-    return [step('working.pinch.horizontal', pair.y, 'zF', inputs), ...onCurve('x')];
+    return [step('working.pinch.horizontal', pair.y, 'zF', inputs), ...onCurve(source, 'x', pinch)];
   }
-  if (options.table) {
-    return [
-      statement('working.pinch.meeting', equalityText(pair.x), equalityText(pair.y)),
-      neighboursRemark(options.table, pinch.x),
-    ];
-  }
+  if (options.table) return [statement('working.pinch.meeting', equalityText(pair.x))];
+
   const middle = 'alpha - (alpha - 1) * (q + zF)';
   const discriminant = 'k ^ 2 + 4 * q * (alpha - 1) * zF';
   const k = term('k', evaluate(parseExpression(middle), { ...spec }));
@@ -59,7 +61,6 @@ export function pinchEntries(source: PinchSource, pinch: Point): Entry[] {
     step('working.pinch.quadratic', k, middle, inputs),
     step('working.pinch.discriminant', delta, discriminant, { ...inputs, k }),
     step('working.pinch.root', pair.x, '2 * zF / (k + sqrt(delta))', { ...inputs, k, delta }),
-    ...onCurve('y'),
   ];
 }
 
@@ -106,7 +107,12 @@ export function limitEntries({ separation, split, Rmin, limit }: LimitSource): E
 
 export function minimumRefluxEntries(source: LimitSource): Entry[] {
   const { separation: spec, options, limit } = source;
-  return [...pinchEntries({ spec, options }, limit.feedPinch), ...limitEntries(source)];
+  const isFromVapour = feedStateOf(spec.q) === 'saturatedVapour';
+  return [
+    ...pinchLiquidEntries({ spec, options }, limit.feedPinch),
+    ...(isFromVapour ? [] : onCurve({ spec, options }, 'y', limit.feedPinch)),
+    ...limitEntries(source),
+  ];
 }
 
 export function minimumRefluxWorking({ spec, options, result }: Calculation): Working {

@@ -1,0 +1,45 @@
+import type { ColumnOptions } from '../column';
+import type { Quantity, Values } from '../quantities';
+import { evaluate, type Expression } from '../working/expression';
+import { isolate } from './isolate';
+import { type AssumptionName, forwardValue, membersOf, type Relation } from './relation';
+import { type Solved, solveTogether } from './simultaneous';
+
+/** How one quantity follows from known ones. It can be run again on other numbers. */
+export interface Deduction {
+  quantity: Quantity;
+  inputs: Quantity[];
+  relations: Relation[];
+  /** The quantity in terms of its inputs, where one relation can be put that way. */
+  formula?: Expression;
+  /** What had to be taken for granted when it was made. */
+  assumes?: AssumptionName[];
+  run: (values: Values, options: ColumnOptions) => number;
+}
+
+/** From one relation whose other members are known: forwards, or rearranged. */
+export function deductionBy(relation: Relation, quantity: Quantity): Deduction | null {
+  const inputs = membersOf(relation).filter((member) => member !== quantity);
+  const base = { quantity, inputs, relations: [relation] };
+  if (quantity === relation.quantity) {
+    const run: Deduction['run'] = (values, options) => forwardValue(relation, values, options);
+    return { ...base, formula: relation.formula, run };
+  }
+  const formula = relation.formula && isolate(quantity, relation.formula, relation.quantity);
+  return formula ? { ...base, formula, run: (values) => evaluate(formula, values) } : null;
+}
+
+/** From relations solved together, less those that the answer does not need. */
+export function deductionFrom({ quantity, relations: used }: Solved, known: Values): Deduction {
+  const solve = (some: Relation[], values: Values) =>
+    solveTogether(some, values).find((solved) => solved.quantity === quantity)?.value;
+  const relations = used.reduce((kept, relation) => {
+    const fewer = kept.filter((other) => other !== relation);
+    return solve(fewer, known) === undefined ? kept : fewer;
+  }, used);
+
+  const inputs = [...new Set(relations.flatMap(membersOf))].filter((member) => member in known);
+  const run = (values: Values) =>
+    solve(relations, Object.fromEntries(inputs.map((input) => [input, values[input]]))) ?? NaN;
+  return { quantity, inputs, relations, run };
+}

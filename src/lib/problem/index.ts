@@ -1,0 +1,17 @@
+import type { ColumnOptions } from '../column';
+import type { Values } from '../quantities';
+import { exactText } from '../text/format';
+import { roundingOf } from './rounding';
+import { type Solution, solveProblem } from './solver';
+
+export type { Quantity } from '../quantities';
+
+/** All that follows from an exercise's givens, each taken as rounded to the digits that it has. */
+export function deriveQuantities(givens: Values, options: ColumnOptions = {}): Solution {
+  const stated = Object.entries(givens).filter(([, value]) => value !== undefined);
+  const roundings = stated.map(([quantity, value]) => {
+    const [, decimals = ''] = exactText(value).split('.');
+    return [quantity, roundingOf(decimals.length)];
+  });
+  return solveProblem(Object.fromEntries(stated), Object.fromEntries(roundings), options);
+}

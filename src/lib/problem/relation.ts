@@ -1,0 +1,67 @@
+import type { ColumnOptions } from '../column';
+import { isQuantity, type Quantity, type Values } from '../quantities';
+import type { Entry } from '../working/entry';
+import { evaluate, type Expression, parseExpression, variablesIn } from '../working/expression';
+
+/** The values, typed for a relation whose inputs are all among them. */
+export type Known = Record<Quantity, number>;
+
+export type AssumptionName = 'pinchGoverns' | 'aboveFeed';
+
+/** What textbooks take for granted while the givens do not settle whether a relation holds. */
+export interface Assumption {
+  name: AssumptionName;
+  /** Whether its failing could make the quantity exceed the relation's value by `excess`. */
+  excuses: (excess: number, values: Values, options: ColumnOptions) => boolean;
+}
+
+/** `quantity` as a function of `inputs`. With a formula, it works in every direction. */
+export interface Relation {
+  quantity: Quantity;
+  inputs: Quantity[];
+  formula?: Expression;
+  /** The engine's own way forwards, which is used in place of the formula. */
+  engine?: (known: Known, options: ColumnOptions) => number | null | undefined;
+  /** The working, for a relation without a formula. */
+  explain?: (known: Known, options: ColumnOptions) => Entry[];
+  /** Undefined while the values do not settle it. A relation without this always holds. */
+  holds?: (values: Values, options: ColumnOptions) => boolean | undefined;
+  assumption?: Assumption;
+  /** It gives one answer among several, so a different typed value does not contradict it. */
+  isOneOfMany?: boolean;
+}
+
+export function equation(quantity: Quantity, source: string, more?: Partial<Relation>): Relation {
+  const formula = parseExpression(source);
+  return {
+    quantity,
+    formula,
+    inputs: [...new Set(variablesIn(formula))].filter(isQuantity),
+    ...more,
+  };
+}
+
+export function membersOf({ quantity, inputs }: Relation): Quantity[] {
+  return [quantity, ...inputs];
+}
+
+/** The member without a value, if there is exactly one. */
+export function soleUnknown({ quantity, inputs }: Relation, values: Values): Quantity | null {
+  let unknown = values[quantity] === undefined ? quantity : null;
+  for (const input of inputs) {
+    if (values[input] !== undefined) continue;
+    if (unknown) return null;
+    unknown = input;
+  }
+  return unknown;
+}
+
+export function holds(relation: Relation, values: Values, options: ColumnOptions) {
+  return relation.holds ? relation.holds(values, options) : true;
+}
+
+/** NaN where the relation gives nothing, as for the stages of an infeasible column. */
+export function forwardValue(relation: Relation, values: Values, options: ColumnOptions): number {
+  const { engine, formula = NaN } = relation;
+  return engine ? (engine(values as Known, options) ?? NaN) : evaluate(formula, values);
+}

@@ -1,0 +1,116 @@
+import { intersection, productSplit } from '../column';
+import type { Values } from '../quantities';
+import { dutyFormula } from '../working/balance';
+import { FORMULAS } from '../working/formulas';
+import { EQUILIBRIUM_RELATIONS } from './equilibriumRelations';
+import { equation, type Relation } from './relation';
+
+const STREAMS = [
+  { x: 'zF', w: 'wF', M: 'MF', moles: 'F', mass: 'massF' },
+  { x: 'xD', w: 'wD', M: 'MD', moles: 'D', mass: 'massD' },
+  { x: 'xB', w: 'wB', M: 'MB', moles: 'B', mass: 'massB' },
+] as const;
+
+const MASS_BASIS = [
+  ...STREAMS.flatMap(({ x, w, M, moles, mass }) => [
+    equation(x, `${w} / MLight / (${w} / MLight + (1 - ${w}) / MHeavy)`),
+    equation(M, `${x} * MLight + (1 - ${x}) * MHeavy`),
+    equation(w, `${x} * MLight / ${M}`),
+    equation(x, `${w} / (${w} + (1 - ${w}) * MRatio)`),
+    equation(mass, `${moles} * ${M}`),
+  ]),
+  equation('MRatio', 'MLight / MHeavy'),
+  equation('latent', 'latentMass * MF'),
+  equation('cpLiquid', 'cpLiquidMass * MF'),
+  equation('cpVapour', 'cpVapourMass * MF'),
+];
+
+const isLiquid = ({ feedT, bubbleT, q = NaN }: Values) =>
+  feedT === undefined || bubbleT === undefined ? q >= 1 : feedT <= bubbleT;
+const isVapour = ({ feedT, dewT, q = NaN }: Values) =>
+  feedT === undefined || dewT === undefined ? q <= 0 : feedT >= dewT;
+const isBoiling = ({ vapourFraction, q = NaN }: Values) =>
+  vapourFraction !== undefined || (q >= 0 && q <= 1);
+
+const FEED_STATE = [
+  equation('q', '1 - vapourFraction', { holds: isBoiling }),
+  ...['', 'Mass'].flatMap((basis) => [
+    equation('q', `1 + cpLiquid${basis} * (bubbleT - feedT) / latent${basis}`, { holds: isLiquid }),
+    equation('q', `cpVapour${basis} * (dewT - feedT) / latent${basis}`, { holds: isVapour }),
+  ]),
+];
+
+/** The balances over the whole column read the same by moles and by mass. */
+const BASES = [
+  { feed: 'zF', top: 'xD', bottom: 'xB', F: 'F', D: 'D', B: 'B', split: 'DF' },
+  { feed: 'wF', top: 'wD', bottom: 'wB', F: 'massF', D: 'massD', B: 'massB', split: 'massDF' },
+] as const;
+
+const PRODUCTS = [
+  equation('DF', FORMULAS.DF, { engine: (known) => productSplit(known).DF }),
+  equation('massDF', '(wF - wB) / (wD - wB)'),
+  ...BASES.flatMap(({ feed, top, bottom, F, D, B, split }) => [
+    equation(D, `${split} * ${F}`),
+    equation(B, `${F} - ${D}`),
+    equation('recoveryLight', `${split} * ${top} / ${feed}`),
+    equation('recoveryHeavy', `(1 - ${split}) * (1 - ${bottom}) / (1 - ${feed})`),
+    equation(split, `1 - (1 - recoveryLight) * ${feed} / ${bottom}`),
+    equation(split, `(1 - recoveryHeavy) * (1 - ${feed}) / (1 - ${top})`),
+    equation(split, `recoveryLight * ${feed} + (1 - recoveryHeavy) * (1 - ${feed})`),
+    equation(feed, `${split} * ${top} + (1 - ${split}) * ${bottom}`),
+  ]),
+];
+
+const INNER_FLOWS = [
+  equation('L', 'R * D'),
+  equation('V', '(R + 1) * D'),
+  equation('Ls', 'L + q * F'),
+  equation('Vs', 'V - (1 - q) * F'),
+  equation('V', 'L + D'),
+  equation('Ls', 'Vs + B'),
+  equation('boilup', 'Vs / B'),
+  equation('boilup', '((R + 1) * DF - (1 - q)) / (1 - DF)'),
+  equation('reboilerDuty', dutyFormula('reboilerDuty', 'total')),
+  ...(['total', 'partial'] as const).map((kind) =>
+    equation('condenserDuty', dutyFormula('condenserDuty', kind), {
+      holds: (_, { condenser = 'total' }) => condenser === kind,
+    })
+  ),
+];
+
+/** A vertical q-line has neither slope nor intercept, so nothing may be reasoned from them. */
+const slants = ({ q = 1, qSlope, qIntercept }: Values) =>
+  q !== 1 || (qSlope ?? qIntercept) !== undefined;
+
+const LINES = [
+  equation('rectSlope', FORMULAS.rectSlope),
+  equation('rectIntercept', FORMULAS.rectIntercept),
+  equation('qSlope', FORMULAS.qSlope, { holds: slants }),
+  equation('qIntercept', FORMULAS.qIntercept, { holds: slants }),
+  equation('xInt', FORMULAS.xInt, { engine: ({ zF, xD, q, R }) => intersection(zF, xD, q, R).x }),
+  equation('yInt', FORMULAS.yInt),
+  equation('stripSlope', FORMULAS.stripSlope),
+  equation('stripIntercept', FORMULAS.stripIntercept),
+  equation('R', 'rectSlope / (1 - rectSlope)'),
+  equation('q', 'qSlope / (qSlope - 1)', { holds: slants }),
+  equation('stripSlope', '1 + 1 / boilup'),
+  equation('xInt', '(rectIntercept - stripIntercept) / (stripSlope - rectSlope)'),
+  equation('yInt', 'stripSlope * xInt + stripIntercept'),
+  equation('zF', 'q * xInt + (1 - q) * yInt'),
+  equation('ROverRmin', FORMULAS.ROverRmin, {
+    holds: ({ Rmin, ROverRmin }) => Rmin !== 0 || ROverRmin !== undefined,
+  }),
+];
+
+/**
+ * Everything that ties a column's quantities together. Where two rows give the same quantity, the
+ * earlier is used, so the form that a textbook would show comes first.
+ */
+export const RELATIONS: readonly Relation[] = [
+  ...MASS_BASIS,
+  ...FEED_STATE,
+  ...PRODUCTS,
+  ...INNER_FLOWS,
+  ...LINES,
+  ...EQUILIBRIUM_RELATIONS,
+];

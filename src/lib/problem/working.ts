@@ -1,0 +1,146 @@
+import type { ColumnOptions } from '../column';
+import { SPEC_FIELDS } from '../input/spec';
+import { isQuantity, QUANTITIES, type Quantity, symbolOf, unitOf } from '../quantities';
+import { listOf, type Message, message, type Translate } from '../text/message';
+import {
+  amountText,
+  type Entry,
+  equalityText,
+  inputTerm,
+  quantityTerm,
+  remark,
+  statement,
+  type Terms,
+  type Working,
+} from '../working/entry';
+import { joined, typeset } from '../working/typeset';
+import type { Deduction } from './deduction';
+import type { Conflict } from './derivation';
+import { givenMessage, rangeMessage } from './givens';
+import { type ProblemReading, readProblem } from './reading';
+import type { Known, Relation } from './relation';
+import type { Gap } from './solver';
+import type { Given, SourceProblem } from './types';
+
+function givensOf({ stated }: ProblemReading, quantities: readonly Quantity[]): Given[] {
+  return [
+    ...new Set(
+      [...stated].flatMap(([quantity, given]) => (quantities.includes(quantity) ? given : []))
+    ),
+  ];
+}
+
+/** Each given as entered, and in base units where it was entered in others. */
+function givenEntries(reading: ProblemReading, quantities: readonly Quantity[]): Entry[] {
+  return givensOf(reading, quantities).map((given) => {
+    const quantity = quantities.find((each) => reading.stated.get(each) === given)!;
+    const isAsHeld = isQuantity(given.kind)
+      ? given.unit === (unitOf(quantity) ?? '')
+      : given.kind !== 'feedState';
+    const held = equalityText(inputTerm(quantity, reading.values[quantity]!));
+    return remark(isAsHeld ? 'problem.given' : 'problem.givenAs', {
+      given: givenMessage(given),
+      held,
+    });
+  });
+}
+
+/** The relations in symbols, then with what is known put in. */
+function equationLines(relations: readonly Relation[], terms: Terms) {
+  const symbol = (name: string) => symbolOf(name as Quantity);
+  const number = (name: string) => terms[name]?.text ?? symbol(name);
+  const linesWith = (show: (name: string) => string, times: string) =>
+    relations.map(({ quantity, formula = NaN }) =>
+      joined(`${show(quantity)} = `, typeset(formula, show, times))
+    );
+  return [...linesWith(symbol, '·'), ...linesWith(number, ' × ')];
+}
+
+function deductionEntries({ derivation }: ProblemReading, deduction: Deduction): Entry[] {
+  const { quantity, inputs, relations, formula } = deduction;
+  const known = derivation.values as Known;
+  const name = message(`quantity.${quantity}`);
+  const result = quantityTerm(quantity, known[quantity]);
+  const terms: Terms = {};
+  for (const input of inputs) {
+    terms[input] = (derivation.deductions.has(input) ? quantityTerm : inputTerm)(
+      input,
+      known[input]
+    );
+  }
+
+  if (formula) return [{ kind: 'step', title: name, formula, terms, result }];
+  const explained = relations[0]?.explain?.(known, derivation.options);
+  const title = message(relations.length > 1 ? 'problem.solvedTogether' : 'problem.solved', {
+    name,
+  });
+  return explained ?? [statement(title, ...equationLines(relations, terms), equalityText(result))];
+}
+
+export function gapMessage({ quantity, value, other }: Gap): Message {
+  return message('problem.gap', {
+    typed: equalityText(inputTerm(quantity, value)),
+    other: amountText(quantityTerm(quantity, other)),
+    gap: amountText(quantityTerm(quantity, Math.abs(value - other))),
+  });
+}
+
+export function conflictText(reading: ProblemReading, conflict: Conflict, t: Translate): string {
+  const { quantity, value } = conflict;
+  const list = listOf(givensOf(reading, conflict.givens).map(givenMessage), t);
+  const found = equalityText(inputTerm(quantity, value));
+  if (conflict.kind === 'impossible') {
+    return t('problem.clash.impossible', { list, found, rule: rangeMessage(quantity) });
+  }
+  if (conflict.kind === 'order') {
+    return t('problem.clash.order', {
+      list,
+      found,
+      lower: symbolOf(conflict.lower),
+      upper: symbolOf(conflict.upper),
+    });
+  }
+  if (conflict.other === null) return t('problem.clash.none', { list, found });
+  return t('problem.clash.disagree', {
+    list,
+    found,
+    other: amountText(quantityTerm(quantity, conflict.other)),
+  });
+}
+
+export function assumptionMessages(
+  { derivation }: ProblemReading,
+  quantities: readonly Quantity[]
+): Message[] {
+  return derivation.assumptionsBehind(quantities).map((name) => message(`problem.assumes.${name}`));
+}
+
+/** From the givens to the quantities. */
+function entriesFor(reading: ProblemReading, quantities: readonly Quantity[]): Entry[] {
+  const { derivation, gaps } = reading;
+  const givens = [...derivation.givensBehind(quantities), ...quantities];
+  const related = gaps.filter(
+    (gap) => gap.givens.filter((given) => !givens.includes(given)).length <= 1
+  );
+  return [
+    ...givenEntries(reading, givens),
+    ...derivation.chainTo(quantities).flatMap((deduction) => deductionEntries(reading, deduction)),
+    ...[...assumptionMessages(reading, quantities), ...related.map(gapMessage)].map((text) =>
+      remark(text)
+    ),
+  ];
+}
+
+export function valueWorking(reading: ProblemReading, quantity: Quantity): Working {
+  return { title: message(`quantity.${quantity}`), entries: entriesFor(reading, [quantity]) };
+}
+
+/** What leads a worked solution: all the givens, the way to the six, and all that has a unit. */
+export function problemEntries({ givens }: SourceProblem, options: ColumnOptions): Entry[] {
+  const reading = readProblem(givens, options);
+  const wanted = [...SPEC_FIELDS, ...reading.stated.keys(), ...QUANTITIES.filter(unitOf)];
+  return entriesFor(
+    reading,
+    wanted.filter((quantity) => quantity in reading.values)
+  );
+}
