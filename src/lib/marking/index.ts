@@ -1,0 +1,73 @@
+import type { Calculation } from '../calculation';
+import { parseRatio } from '../input/amount';
+import type { TypedNumber } from '../input/number';
+import { type Answers, type Item, stageOf } from './items';
+import { type Mistake, MISTAKES, retrace, type Trace } from './retrace';
+import { agrees } from './tolerance';
+
+export interface Verdict {
+  item: Item;
+  /** "carried" is off the true value only because of an earlier slip. */
+  outcome: 'right' | 'wrong' | 'carried' | 'unreadable';
+  /** Absent for a stage that the true column does not have. */
+  truth?: number;
+  /** What the student's own earlier numbers lead to. */
+  fromOwn: number;
+  mistake?: Mistake;
+}
+
+export interface Marking {
+  /** For each item that was typed, in the order of the work. */
+  verdicts: Map<Item, Verdict>;
+  firstWrong?: Verdict;
+  trace: Trace;
+}
+
+export function markWork(
+  calculation: Calculation,
+  texts: Partial<Record<string, string>>
+): Marking {
+  const typed = new Map<string, TypedNumber | null>();
+  for (const [item, text = ''] of Object.entries(texts)) {
+    if (text.trim() !== '') typed.set(item, parseRatio(text));
+  }
+  const answersWhere = (keep: (item: string) => boolean): Answers =>
+    Object.fromEntries(
+      [...typed].flatMap(([item, number]) => (number && keep(item) ? [[item, number.value]] : []))
+    );
+  const answers = answersWhere(() => true);
+
+  const truths = retrace(calculation, {}).expected;
+  const trace = retrace(calculation, answers);
+  // A slip in one line need not have reached their stages.
+  const onTrueLines = retrace(
+    calculation,
+    answersWhere((item) => stageOf(item) > 0)
+  ).expected;
+  const mistaken: Partial<Record<Mistake, Trace>> = {};
+  const under = (mistake: Mistake) =>
+    (mistaken[mistake] ??= retrace(calculation, answers, mistake)).expected;
+
+  const verdicts = new Map<Item, Verdict>();
+  const wrongs: Verdict[] = [];
+  for (const [item, fromOwn] of trace.expected) {
+    const number = typed.get(item);
+    if (number === undefined) continue;
+    const verdict: Verdict = { item, outcome: 'unreadable', truth: truths.get(item), fromOwn };
+    verdicts.set(item, verdict);
+    if (number === null) continue;
+
+    const fits = (expected: Trace['expected']) => agrees(item, number, expected.get(item));
+    const slips = wrongs.flatMap(({ mistake }) => (mistake ? under(mistake) : []));
+    if (fits(truths)) {
+      verdict.outcome = 'right';
+    } else if ([trace.expected, onTrueLines, ...slips].some(fits)) {
+      verdict.outcome = wrongs.length > 0 ? 'carried' : 'right';
+    } else {
+      verdict.outcome = 'wrong';
+      verdict.mistake = MISTAKES.findLast((mistake) => fits(under(mistake)));
+      wrongs.push(verdict);
+    }
+  }
+  return { verdicts, firstWrong: wrongs[0], trace };
+}

@@ -1,0 +1,36 @@
+import { roundUpCount } from '../column';
+import type { TypedNumber } from '../input/number';
+import { isQuantity, measureOf } from '../quantities';
+import type { Item } from './items';
+
+const COMPOSITION = 0.003;
+const RELATIVE = 0.01;
+/** However tall the column, a whole stage too many or too few must show. */
+const MOST_OF_A_STAGE = 0.25;
+
+/** 0.003 from 0.1 to 0.9, 0.001 at 0.01, and never over a quarter of the way to a pure end. */
+function compositionTolerance(x: number): number {
+  const room = Math.abs(Math.min(x, 1 - x));
+  return Math.min(COMPOSITION, COMPOSITION * Math.sqrt(room / 0.1), room / 4);
+}
+
+/** The right value, rounded to two or more significant digits, as −0.017 is for −0.0167. */
+function isRoundingOf({ value, decimals }: TypedNumber, target: number): boolean {
+  const hasTwoDigits = Math.abs(value) * 10 ** decimals > 9.5;
+  return hasTwoDigits && Math.abs(value - target) <= 0.5 * 10 ** -decimals;
+}
+
+/** Whether a student's number is the target, as near as hand rounding leaves it. */
+export function agrees(item: Item, typed: TypedNumber, target = NaN): boolean {
+  const miss = Math.abs(typed.value - target);
+  if (item === 'feedStage') return miss === 0;
+  if (item === 'totalStages') {
+    return (
+      typed.value === roundUpCount(target) || miss <= Math.min(RELATIVE * target, MOST_OF_A_STAGE)
+    );
+  }
+  const isComposition =
+    !isQuantity(item) || (measureOf(item) === 'composition' && !item.startsWith('rect'));
+  const allowed = isComposition ? compositionTolerance(target) : RELATIVE * Math.abs(target);
+  return (Number.isFinite(target) && miss <= allowed) || isRoundingOf(typed, target);
+}
