@@ -1,5 +1,6 @@
 import type { MessageKey } from '@/i18n';
 import { copyText } from '@/lib/device/clipboard';
+import { type OutgoingFile, sendFile } from '@/lib/device/files';
 import { feel } from '@/lib/device/haptics';
 
 import { toastDone, toastError } from './toast';
@@ -12,4 +13,16 @@ export async function copyWithToast(text: string, done: MessageKey): Promise<voi
   } catch {
     toastError('common.copyFailed');
   }
+}
+
+export async function exportFile(make: () => Promise<OutgoingFile> | OutgoingFile): Promise<void> {
+  try {
+    await sendFile(await make());
+  } catch {
+    toastError('report.exportFailed');
+  }
+}
+
+export function exportJson(name: string, content: string): Promise<void> {
+  return exportFile(() => ({ name, content, mimeType: 'application/json', encoding: 'utf8' }));
 }

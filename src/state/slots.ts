@@ -8,19 +8,14 @@ import { NewerFormatError, Slot } from '@/lib/stored/slot';
 
 import { toastError } from './toast';
 
-/** Every slot opened so far, for exporting what could not be read. */
-export const openedSlots: Pick<Slot<unknown>, 'key' | 'unreadable' | 'discardUnreadable'>[] = [];
-
 /** Whether unreadable data has come to light since launch. */
 export const useUnreadable = create(() => ({ isNews: false }));
 
 export function openSlot<T>(key: string, format: Format<T>): Slot<T> {
-  const slot = new Slot(storage, key, format, () => {
+  return new Slot(storage, key, format, () => {
     useUnreadable.setState({ isNews: true });
     toastError('storage.unreadableFound');
   });
-  openedSlots.push(slot);
-  return slot;
 }
 
 /** Runs a write, and gives its result, or null and a toast if it failed. */
@@ -50,7 +45,7 @@ export function autosavedStore<T extends object>(
       isFailing = true;
     }
   };
-  return create<T>()(
+  const store = create<T>()(
     persist(() => format.empty, {
       name: key,
       storage: {
@@ -60,4 +55,5 @@ export function autosavedStore<T extends object>(
       },
     })
   );
+  return Object.assign(store, { slot });
 }

@@ -18,8 +18,17 @@ interface Coloured {
   palette: Palette;
 }
 
-function Shape({ d, pen, paint, id, palette }: ScenePath & Coloured) {
-  return <Path d={d} testID={id} strokeLinejoin="round" {...paintOf({ d, pen, paint }, palette)} />;
+function Shape({ d, pen, paint, offset, id, palette }: ScenePath & Coloured) {
+  const transform = offset && `translate(${offset.x} ${offset.y})`;
+  return (
+    <Path
+      d={d}
+      transform={transform}
+      testID={id}
+      strokeLinejoin="round"
+      {...paintOf({ d, pen, paint }, palette)}
+    />
+  );
 }
 
 function Label({ text, x, y, anchor, pen, size, upright, palette }: SceneText & Coloured) {

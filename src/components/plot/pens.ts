@@ -21,6 +21,7 @@ const PENS: Record<Pen, PenStyle> = {
   strip: { colour: 'strip', width: 2, dash: [9, 2, 2, 2] },
   q: { colour: 'q', width: 1.75, dash: [5, 3] },
   staircase: { colour: 'action', width: 1.75 },
+  underStaircase: { colour: 'action', width: 0.6 },
   second: { colour: 'rect', width: 1.75, dash: [4, 2] },
   selection: { colour: 'selection', width: 2 },
   good: { colour: 'feasible', width: 2 },

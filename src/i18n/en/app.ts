@@ -17,12 +17,22 @@ export const app = {
   },
   tab: { workbench: 'Workbench', reflux: 'Reflux', worksheets: 'Worksheets', about: 'About' },
   trouble: {
-    notFound: 'No such page',
-    notFoundText: 'This link does not lead to any screen of Traystep.',
-    failed: 'This screen could not open',
-    failedText:
-      'Your draft and worksheets are safe. If you are offline, connect once and try again.',
-    retry: 'Try again',
+    notFound: {
+      title: 'No such page',
+      text: 'This link does not lead to any screen of Traystep.',
+      way: 'Go to the Workbench',
+    },
+    gone: {
+      title: 'Worksheet not found',
+      text: 'It was deleted, or it was saved on another device.',
+      way: 'See all worksheets',
+    },
+    failed: {
+      title: 'Something went wrong',
+      text: 'This screen could not be drawn. Your draft and worksheets are safe.',
+      way: 'Try again',
+    },
+    notLoaded: 'This part of the app has not loaded yet. Connect to the network and open it again.',
   },
   input: {
     empty: 'Enter a value for %{name}.',
@@ -47,7 +57,7 @@ export const app = {
     flipSign: 'Change the sign of %{name}',
   },
   storage: {
-    notSaved: 'Could not save: storage is full or blocked. Nothing was changed.',
+    notSaved: 'Could not save: storage is full or blocked. Nothing was lost.',
     draftNotSaved: 'Could not save the draft. It stays here until you close the app.',
     settingsNotSaved: 'Could not save the setting. It holds until you close the app.',
     newerNotSaved: 'Could not save: the stored data is from a newer Traystep. Update the app.',

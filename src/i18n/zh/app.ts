@@ -19,11 +19,14 @@ export const app: typeof english = {
   },
   tab: { workbench: '工作台', reflux: '回流比', worksheets: '计算单', about: '关于' },
   trouble: {
-    notFound: '页面不存在',
-    notFoundText: '这个链接不对应塔阶的任何页面。',
-    failed: '无法打开此页面',
-    failedText: '草稿和计算单都还在。如果当前没有网络，请联网一次后重试。',
-    retry: '重试',
+    notFound: { title: '页面不存在', text: '这个链接不对应塔阶的任何页面。', way: '前往工作台' },
+    gone: {
+      title: '找不到计算单',
+      text: '它已被删除，或保存在另一台设备上。',
+      way: '查看全部计算单',
+    },
+    failed: { title: '出错了', text: '此页面未能显示。草稿和计算单都还在。', way: '重试' },
+    notLoaded: '这部分功能尚未加载，请联网后重新打开。',
   },
   input: {
     empty: '请输入 %{name}。',
@@ -46,7 +49,7 @@ export const app: typeof english = {
     flipSign: '切换 %{name} 的正负号',
   },
   storage: {
-    notSaved: '无法保存：存储空间已满或被禁用。原有内容未改动。',
+    notSaved: '无法保存：存储空间已满或被禁用。原有内容都还在。',
     draftNotSaved: '无法保存草稿。关闭应用前，输入的内容仍会保留。',
     settingsNotSaved: '无法保存设置。关闭应用前，设置仍然有效。',
     newerNotSaved: '无法保存：已存数据来自更新版本的塔阶，请先更新应用。',

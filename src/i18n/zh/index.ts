@@ -6,5 +6,16 @@ import { problem } from './problem';
 import { quantity } from './quantity';
 import { reflux } from './reflux';
 import { working } from './working';
+import { worksheets } from './worksheets';
 
-export const zh = { ...app, ...column, check, model, problem, quantity, reflux, working };
+export const zh = {
+  ...app,
+  ...column,
+  check,
+  model,
+  problem,
+  quantity,
+  reflux,
+  working,
+  worksheets,
+};

@@ -41,6 +41,10 @@ export function fieldsInUse({ table }: ColumnOptions): SpecField[] {
   return SPEC_FIELDS.filter((field) => !(table && field === 'alpha'));
 }
 
+export function valuesInUse(values: Partial<Spec>, options: ColumnOptions): Partial<Spec> {
+  return Object.fromEntries(fieldsInUse(options).map((field) => [field, values[field]]));
+}
+
 function fractionRule(field: SpecField): Rule {
   const name = symbolOf(field);
   return (x) => {

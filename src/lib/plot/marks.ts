@@ -13,6 +13,7 @@ export type Pen =
   | 'strip'
   | 'q'
   | 'staircase'
+  | 'underStaircase'
   | 'second'
   | 'selection'
   | 'good'

@@ -1,3 +1,4 @@
+import type { Point } from '../column';
 import { runsOf } from '../text/notation';
 import type { Pen } from './marks';
 
@@ -12,6 +13,8 @@ export interface ScenePath {
   pen: Pen;
   /** A solid is filled and edged, and a wash is a pale fill. */
   paint: 'stroke' | 'solid' | 'wash';
+  /** How far the whole path is moved. */
+  offset?: Point;
   id?: string;
 }
 

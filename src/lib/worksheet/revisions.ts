@@ -1,0 +1,40 @@
+import type { Identity } from './freezing';
+import type { Worksheet } from './schema';
+
+/** What a revision needs to know of the worksheet that it revises, which may since be deleted. */
+export type Parent = Pick<Worksheet, 'id' | 'rootId' | 'title' | 'revision'>;
+
+export function newestFirst(worksheets: readonly Worksheet[]): Worksheet[] {
+  return [...worksheets].reverse().sort((a, b) => b.createdAt - a.createdAt);
+}
+
+/** Every stored revision of one exercise, oldest first. */
+export function chainOf(worksheets: readonly Worksheet[], rootId: string): Worksheet[] {
+  return worksheets
+    .filter((worksheet) => worksheet.rootId === rootId)
+    .sort((a, b) => a.revision - b.revision || a.createdAt - b.createdAt);
+}
+
+export function nextRevision(worksheets: readonly Worksheet[], parent: Parent): number {
+  return Math.max(parent.revision, chainOf(worksheets, parent.rootId).at(-1)?.revision ?? 0) + 1;
+}
+
+export function identityFor(
+  worksheets: readonly Worksheet[],
+  { id, title }: Pick<Worksheet, 'id' | 'title'>,
+  parent: Parent | null
+): Identity {
+  if (!parent) return { id, title, rootId: id, parentId: null, revision: 1 };
+  const revision = nextRevision(worksheets, parent);
+  return { id, title, rootId: parent.rootId, parentId: parent.id, revision };
+}
+
+/** A test for revisions whose parent is not among `worksheets`. */
+export function orphanTest(worksheets: readonly Worksheet[]): (worksheet: Worksheet) => boolean {
+  const ids = new Set(worksheets.map(({ id }) => id));
+  return ({ parentId }) => parentId !== null && !ids.has(parentId);
+}
+
+export function fullName({ title, revision }: Pick<Worksheet, 'title' | 'revision'>): string {
+  return `${title} r${revision}`;
+}

@@ -1,0 +1,20 @@
+import * as v from 'valibot';
+
+import type { Item } from '@/lib/marking/items';
+import { valueFormat } from '@/lib/stored/format';
+
+import { autosavedStore } from './slots';
+
+/** The student's own results, as typed into Check my work. */
+export const useAnswers = autosavedStore(
+  'answers',
+  valueFormat(v.object({ texts: v.record(v.string(), v.string()) }), { texts: {} })
+);
+
+export function typeAnswer(item: Item, text: string): void {
+  useAnswers.setState(({ texts }) => ({ texts: { ...texts, [item]: text } }));
+}
+
+export function clearAnswers(): void {
+  useAnswers.setState({ texts: {} });
+}
