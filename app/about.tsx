@@ -1,1 +1,3 @@
-export { AboutScreen as default } from '@/components/about/AboutScreen';
+import { later } from '@/components/shell/later';
+
+export default later('AboutScreen');

@@ -1,1 +1,4 @@
-export { RefluxScreen as default } from '@/components/reflux/RefluxScreen';
+import { later } from '@/components/shell/later';
+
+export default later('RefluxScreen');
+export { FailureScreen as ErrorBoundary } from '@/components/shell/Trouble';

@@ -92,3 +92,6 @@ export type Variant = keyof typeof TYPE_SCALE;
 export function hardShadow(offset: number, colour: string) {
   return { boxShadow: `${offset}px ${offset}px 0px ${colour}` };
 }
+
+/** The ground of an exported image, whatever the theme. */
+export const PAPER = '#FFFFFF';

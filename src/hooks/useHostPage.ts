@@ -23,5 +23,11 @@ export function useHostPage(scheme: Scheme): boolean {
     document.querySelector('meta[name="theme-color"]')?.setAttribute('content', page);
   }, [scheme]);
 
+  useEffect(() => {
+    // Plain http has no service workers. The app then works, but needs the network to start.
+    const script = `${process.env.EXPO_BASE_URL ?? ''}/sw.js`;
+    if (!__DEV__) navigator.serviceWorker?.register(script).catch(() => {});
+  }, []);
+
   return true;
 }

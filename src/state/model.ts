@@ -1,8 +1,9 @@
-import type { ColumnOptions } from '@/lib/column';
+import type { ColumnOptions, EquilibriumTable } from '@/lib/column';
 import { fieldsInUse, readSpec } from '@/lib/input/spec';
 import { readProblem } from '@/lib/problem/reading';
 
 import { type Draft, useDraft } from './draft';
+import { typeTable } from './tables';
 
 /** The attached problem under other options, if it still leads to the same numbers. */
 function problemUnder(draft: Draft, options: ColumnOptions): Draft['problem'] {
@@ -19,4 +20,9 @@ export function changeModel(change: ColumnOptions): void {
     const options = { ...draft.options, ...change };
     return { options, problem: problemUnder(draft, options) };
   });
+}
+
+export function putTableToUse(table: EquilibriumTable): void {
+  changeModel({ table });
+  typeTable(null);
 }

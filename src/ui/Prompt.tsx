@@ -3,26 +3,52 @@ import { useTranslate } from '@/hooks/useTranslate';
 import { Button } from './Button';
 import { Row } from './Flex';
 import { Sheet, type SheetProps } from './Sheet';
+import { Text } from './Text';
 
-export interface PromptProps extends Omit<SheetProps, 'footer'> {
+interface Question {
   confirmLabel: string;
   onConfirm: () => void;
+  onClose: () => void;
   isDestructive?: boolean;
 }
 
-/** A sheet that asks before it acts. */
-export function Prompt({ confirmLabel, onConfirm, isDestructive, ...sheet }: PromptProps) {
+export function PromptButtons({ confirmLabel, onConfirm, onClose, isDestructive }: Question) {
   const t = useTranslate();
   const kind = isDestructive ? 'danger' : 'main';
   return (
-    <Sheet
-      {...sheet}
-      footer={
-        <Row wrap gap="snug">
-          <Button grow testID="cancel" label={t('common.cancel')} onPress={sheet.onClose} />
-          <Button grow testID="confirm" kind={kind} label={confirmLabel} onPress={onConfirm} />
-        </Row>
-      }
-    />
+    <Row wrap gap="snug">
+      <Button grow testID="cancel" label={t('common.cancel')} onPress={onClose} />
+      <Button grow testID="confirm" kind={kind} label={confirmLabel} onPress={onConfirm} />
+    </Row>
+  );
+}
+
+/** A sheet that asks before it acts. */
+export function Prompt({
+  title,
+  children,
+  ...question
+}: Question & Pick<SheetProps, 'title' | 'children'>) {
+  return (
+    <Sheet title={title} onClose={question.onClose} footer={<PromptButtons {...question} />}>
+      {children}
+    </Sheet>
+  );
+}
+
+/** Asks before something is lost, and closes on either answer. */
+export function Warning({
+  text,
+  onConfirm,
+  ...prompt
+}: Question & { title: string; text: string }) {
+  const confirm = () => {
+    prompt.onClose();
+    onConfirm();
+  };
+  return (
+    <Prompt {...prompt} isDestructive onConfirm={confirm}>
+      <Text>{text}</Text>
+    </Prompt>
   );
 }

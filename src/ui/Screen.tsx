@@ -47,6 +47,11 @@ export function Screen({ title, children, onBack, tools, testID }: Props) {
 
 const useStyles = themedStyles((palette) => ({
   screen: { flex: 1, backgroundColor: palette.page },
-  header: { minHeight: 52, paddingTop: SPACE.hair, paddingLeft: SPACE.base, paddingRight: 6 },
+  header: {
+    minHeight: 52,
+    paddingVertical: SPACE.hair,
+    paddingLeft: SPACE.base,
+    paddingRight: SPACE.base,
+  },
   headerWithBack: { paddingLeft: SPACE.hair },
 }));

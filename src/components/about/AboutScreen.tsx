@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 
+import { UnreadableData } from '@/components/worksheets/UnreadableData';
 import { useTranslate } from '@/hooks/useTranslate';
 import { Card } from '@/ui/Card';
 import { Columns } from '@/ui/Columns';
@@ -40,6 +41,7 @@ function TheApp() {
         <Text>{t('about.tagline') + t('common.space') + t('about.privacy')}</Text>
       </Card>
       <SettingsCard />
+      <UnreadableData />
       <Card title={t('about.disclaimer')}>
         <Text>{t('about.disclaimerText')}</Text>
       </Card>
@@ -58,6 +60,15 @@ function TheMethod() {
       <Card title={t('about.counting')}>
         <Text>{t('about.countingText')}</Text>
         <Text>{t('about.fractionText')}</Text>
+      </Card>
+      <Card title={t('about.options')} note={t('about.optionsText')}>
+        {(['curve', 'efficiency', 'condenser'] as const).map((option) => (
+          <Topic
+            key={option}
+            title={t(`model.${option}.title`)}
+            text={t(`model.${option}.about`)}
+          />
+        ))}
       </Card>
       <Disclosure title={t('about.licences')} testID="licences">
         <Text>{t('about.licencesText')}</Text>

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { InputList } from '@/components/result/InputList';
+import { ModelNote } from '@/components/result/ModelNote';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { Column } from '@/lib/column';
 import { equalityText, quantityTerm } from '@/lib/working/entry';
-import { modelText } from '@/lib/working/verdict';
 import { SPACE } from '@/theme';
 import { Card } from '@/ui/Card';
 import { Chip } from '@/ui/Chip';
@@ -15,7 +15,6 @@ import { Text } from '@/ui/Text';
 /** The Workbench's five inputs, read-only. */
 export function SeparationCard({ column: { separation, options, Rmin } }: { column: Column }) {
   const t = useTranslate();
-  const model = modelText(options, t);
   return (
     <Card gap="hair" style={styles.card}>
       <Row wrap style={styles.spread}>
@@ -28,11 +27,7 @@ export function SeparationCard({ column: { separation, options, Rmin } }: { colu
         />
       </Row>
       <InputList spec={separation} options={options} />
-      {model && (
-        <Text variant="label" tone="soft">
-          {model}
-        </Text>
-      )}
+      <ModelNote options={options} />
     </Card>
   );
 }

@@ -11,19 +11,14 @@ import { countWorking } from '@/lib/working/count';
 import type { Working } from '@/lib/working/entry';
 import { minimumRefluxWorking } from '@/lib/working/minimumReflux';
 import { feedWorking } from '@/lib/working/stage';
-import {
-  countMessages,
-  countName,
-  modelText,
-  obstacleMessages,
-  ratioMessage,
-} from '@/lib/working/verdict';
+import { countMessages, countName, obstacleMessages, ratioMessage } from '@/lib/working/verdict';
 import { type Colour, hardShadow, LIFT, SPACE, type Variant } from '@/theme';
 import { Card } from '@/ui/Card';
 import { Row } from '@/ui/Flex';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 
+import { ModelNote } from './ModelNote';
 import { STATUS_LOOK } from './statusLook';
 
 /** Whatever stands in for the strip keeps this height, so that the chart's place stays put. */
@@ -62,7 +57,6 @@ export function AnswerStrip({ calculation }: { calculation: Calculation }) {
   const { icon, fill, tone } = STATUS_LOOK[status];
   const notes =
     totalStages === null ? obstacleMessages(calculation) : countMessages(totalStages, options);
-  const model = modelText(options, t);
   const look = { backgroundColor: palette[fill], ...hardShadow(LIFT.answer, palette.shadow) };
 
   return (
@@ -105,11 +99,7 @@ export function AnswerStrip({ calculation }: { calculation: Calculation }) {
       <Text variant="small" tone={tone} testID="answer-note">
         {sentences(notes, t)}
       </Text>
-      {model !== null && (
-        <Text variant="label" tone={tone} testID="model-note">
-          {model}
-        </Text>
-      )}
+      <ModelNote options={options} tone={tone} />
     </Card>
   );
 }

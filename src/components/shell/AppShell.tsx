@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,6 +13,9 @@ import { ToastView } from '@/ui/ToastView';
 
 import { FooterNote } from './FooterNote';
 import { TABS, TabShelf } from './TabShelf';
+import { prefetchLaterParts } from './useLaterParts';
+
+const AFTER_FIRST_PAINT_MS = 100;
 
 /** A hidden tab is unmounted, so it does no work and screen readers never meet it. */
 function WhileFocused({ children }: { children: ReactNode }) {
@@ -23,6 +26,10 @@ export function AppShell() {
   const scheme = useChosenScheme();
   const isWide = useIsWide();
   const { bottom } = useSafeAreaInsets();
+  useEffect(() => {
+    const timer = setTimeout(prefetchLaterParts, AFTER_FIRST_PAINT_MS);
+    return () => clearTimeout(timer);
+  }, []);
   if (!useHostPage(scheme)) return null;
 
   return (

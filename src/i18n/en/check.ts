@@ -27,8 +27,7 @@ export const check = {
     x: 'liquid',
     y: 'vapour',
   },
-  liquid: 'Liquid leaving stage %{n}',
-  vapour: 'Vapour leaving stage %{n}',
+  leaving: { x: 'Liquid leaving stage %{n}', y: 'Vapour leaving stage %{n}' },
   outcome: {
     right: 'Right',
     wrong: 'Wrong',
@@ -36,7 +35,7 @@ export const check = {
     unreadable: 'Type a plain number',
   },
   allRight: 'All right so far (%{checked} checked).',
-  firstWrong: 'First wrong step: %{symbol}. %{name}.',
+  firstWrong: 'First wrong step: %{name} (%{symbol}).',
   unnamed: 'It does not follow from your own numbers before it. Work this step again.',
   mistake: {
     massAsMole:

@@ -1,7 +1,16 @@
 import type { Calculation } from '../calculation';
 import { parseRatio } from '../input/amount';
 import type { TypedNumber } from '../input/number';
-import { type Answers, type Item, stageOf } from './items';
+import { type Message, message } from '../text/message';
+import {
+  type Answers,
+  type Item,
+  itemName,
+  itemSymbol,
+  sectionsToCheck,
+  stageOf,
+  truthsOf,
+} from './items';
 import { type Mistake, MISTAKES, retrace, type Trace } from './retrace';
 import { agrees } from './tolerance';
 
@@ -20,6 +29,7 @@ export interface Marking {
   /** For each item that was typed, in the order of the work. */
   verdicts: Map<Item, Verdict>;
   firstWrong?: Verdict;
+  truths: Map<Item, number>;
   trace: Trace;
 }
 
@@ -28,7 +38,10 @@ export function markWork(
   texts: Partial<Record<string, string>>
 ): Marking {
   const typed = new Map<string, TypedNumber | null>();
-  for (const [item, text = ''] of Object.entries(texts)) {
+  for (const item of sectionsToCheck(calculation, Object.keys(texts)).flatMap(
+    ({ items }) => items
+  )) {
+    const text = texts[item] ?? '';
     if (text.trim() !== '') typed.set(item, parseRatio(text));
   }
   const answersWhere = (keep: (item: string) => boolean): Answers =>
@@ -37,7 +50,7 @@ export function markWork(
     );
   const answers = answersWhere(() => true);
 
-  const truths = retrace(calculation, {}).expected;
+  const truths = truthsOf(calculation);
   const trace = retrace(calculation, answers);
   // A slip in one line need not have reached their stages.
   const onTrueLines = retrace(
@@ -69,5 +82,21 @@ export function markWork(
       wrongs.push(verdict);
     }
   }
-  return { verdicts, firstWrong: wrongs[0], trace };
+  return { verdicts, firstWrong: wrongs[0], truths, trace };
+}
+
+function adviceMessage({ mistake }: Verdict): Message {
+  return message(mistake ? `check.mistake.${mistake}` : 'check.unnamed');
+}
+
+export function outcomeMessages({ firstWrong, verdicts }: Marking): Message[] {
+  if (!firstWrong) {
+    const checked = [...verdicts.values()].filter(({ outcome }) => outcome === 'right').length;
+    return [message('check.allRight', { checked })];
+  }
+  const { item } = firstWrong;
+  return [
+    message('check.firstWrong', { symbol: itemSymbol(item), name: itemName(item) }),
+    adviceMessage(firstWrong),
+  ];
 }

@@ -85,23 +85,27 @@ export function gapMessage({ quantity, value, other }: Gap): Message {
   });
 }
 
-export function conflictText(reading: ProblemReading, conflict: Conflict, t: Translate): string {
+export function conflictMessage(
+  reading: ProblemReading,
+  conflict: Conflict,
+  t: Translate
+): Message {
   const { quantity, value } = conflict;
   const list = listOf(givensOf(reading, conflict.givens).map(givenMessage), t);
   const found = equalityText(inputTerm(quantity, value));
   if (conflict.kind === 'impossible') {
-    return t('problem.clash.impossible', { list, found, rule: rangeMessage(quantity) });
+    return message('problem.clash.impossible', { list, found, rule: rangeMessage(quantity) });
   }
   if (conflict.kind === 'order') {
-    return t('problem.clash.order', {
+    return message('problem.clash.order', {
       list,
       found,
       lower: symbolOf(conflict.lower),
       upper: symbolOf(conflict.upper),
     });
   }
-  if (conflict.other === null) return t('problem.clash.none', { list, found });
-  return t('problem.clash.disagree', {
+  if (conflict.other === null) return message('problem.clash.none', { list, found });
+  return message('problem.clash.disagree', {
     list,
     found,
     other: amountText(quantityTerm(quantity, conflict.other)),

@@ -1,0 +1,45 @@
+import { useTranslate } from '@/hooks/useTranslate';
+import type { ColumnOptions } from '@/lib/column';
+import { tableText } from '@/lib/input/table';
+import { changeModel } from '@/state/model';
+import { useRecords } from '@/state/records';
+import { keptTables } from '@/state/tables';
+import { Card } from '@/ui/Card';
+import { ClearButton } from '@/ui/ClearButton';
+import { Row, Stack } from '@/ui/Flex';
+import { MenuItem } from '@/ui/MenuItem';
+
+export function KeptTables({ table: inUse }: Pick<ColumnOptions, 'table'>) {
+  const t = useTranslate();
+  const { records } = useRecords(keptTables);
+  if (!records?.length) return null;
+  return (
+    <Card title={t('model.kept.title')}>
+      {records.map(({ id, table }) => {
+        const { name = '', x } = table;
+        const isInUse = inUse?.name === name && tableText(inUse) === tableText(table);
+        return (
+          <Row key={id} gap="none">
+            <Stack fill>
+              <MenuItem
+                icon={isInUse ? 'check-circle' : 'columns'}
+                title={name}
+                detail={t(isInUse ? 'model.kept.inUse' : 'model.kept.points', { points: x.length })}
+                testID="kept-table"
+                chosen={isInUse}
+                onPress={() => changeModel({ table })}
+              />
+            </Stack>
+            <ClearButton
+              label={t('common.delete')}
+              title={t('model.kept.deleteTitle')}
+              text={t('model.kept.deleteText', { name })}
+              testID="delete-table"
+              onClear={() => keptTables.remove(id)}
+            />
+          </Row>
+        );
+      })}
+    </Card>
+  );
+}

@@ -1,0 +1,105 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+
+import { backToWorkbench } from '@/components/workbench/links';
+import { useTranslate } from '@/hooks/useTranslate';
+import { type GivenKind, isGivenKind } from '@/lib/problem/catalogue';
+import { readProblem } from '@/lib/problem/reading';
+import { useDraft } from '@/state/draft';
+import { addGivens, replaceGivens, useProblem } from '@/state/problem';
+import { Button } from '@/ui/Button';
+import { ClearButton } from '@/ui/ClearButton';
+import { Columns } from '@/ui/Columns';
+import { Stack } from '@/ui/Flex';
+import { Placeholder } from '@/ui/Placeholder';
+import { Screen } from '@/ui/Screen';
+import { Scroller } from '@/ui/Scroller';
+
+import { ColumnStatus } from './ColumnStatus';
+import { DerivedValues } from './DerivedValues';
+import { GivenField } from './GivenField';
+import { GivenPicker } from './GivenPicker';
+
+export function ProblemScreen() {
+  const t = useTranslate();
+  const { givens } = useProblem();
+  const options = useDraft((draft) => draft.options);
+  const [isPicking, setPicking] = useState(false);
+  const [newest, setNewest] = useState<GivenKind | null>(null);
+  const reading = useMemo(() => readProblem(givens, options), [givens, options]);
+  // The long list follows a keystroke's first paint, which has the six.
+  const listed = useDeferredValue(reading);
+  const clashing = reading.conflicts.flatMap((conflict) =>
+    conflict.givens.map((quantity) => reading.stated.get(quantity)?.kind)
+  );
+  const isEmpty = givens.length === 0;
+
+  const pick = (kind: GivenKind) => {
+    setPicking(false);
+    setNewest(kind);
+    addGivens([kind]);
+  };
+  const add = (
+    <Button
+      kind={isEmpty ? 'main' : 'plain'}
+      icon="plus"
+      label={t('problem.add')}
+      testID="add-given"
+      onPress={() => setPicking(true)}
+    />
+  );
+  const clear = !isEmpty && (
+    <ClearButton
+      label={t('common.clear')}
+      title={t('problem.clearTitle')}
+      text={t('problem.clearText')}
+      testID="clear-problem"
+      onClear={() => replaceGivens([])}
+    />
+  );
+  const fields = givens.map(
+    ({ kind, text, unit }) =>
+      isGivenKind(kind) && (
+        <GivenField
+          key={kind}
+          {...{ kind, text, unit }}
+          error={reading.errors[kind]}
+          isClashing={clashing.includes(kind)}
+          isNew={kind === newest}
+        />
+      )
+  );
+
+  return (
+    <Screen title={t('problem.title')} onBack={backToWorkbench} tools={clear}>
+      {isEmpty ? (
+        <Scroller>
+          <Placeholder title={t('problem.emptyTitle')} text={t('problem.empty')}>
+            {add}
+          </Placeholder>
+        </Scroller>
+      ) : (
+        <Columns
+          first={
+            <>
+              <Stack>{fields}</Stack>
+              {add}
+            </>
+          }
+          second={
+            <>
+              <ColumnStatus reading={reading} />
+              <DerivedValues reading={listed} />
+            </>
+          }
+        />
+      )}
+      {isPicking && (
+        <GivenPicker
+          taken={givens.map(({ kind }) => kind).concat(options.table ? 'alpha' : [])}
+          onPick={pick}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </Screen>
+  );
+}

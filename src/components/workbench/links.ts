@@ -1,0 +1,6 @@
+import { router } from 'expo-router';
+
+/** From one of the Workbench's own tool screens. */
+export function backToWorkbench(): void {
+  router.dismissTo('/');
+}

@@ -1,0 +1,63 @@
+import { router, useLocalSearchParams } from 'expo-router';
+
+import { Chart } from '@/components/plot/Chart';
+import { Trouble } from '@/components/shell/Trouble';
+import { useTranslate } from '@/hooks/useTranslate';
+import { comparisonDiagram } from '@/lib/diagram/comparison';
+import { compareCalculations } from '@/lib/worksheet/comparison';
+import { thaw } from '@/lib/worksheet/freezing';
+import { fullName } from '@/lib/worksheet/revisions';
+import type { Worksheet } from '@/lib/worksheet/schema';
+import { useWorksheets } from '@/state/worksheets';
+import { Card } from '@/ui/Card';
+import { Columns } from '@/ui/Columns';
+import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+
+import { ChangesCard } from './ChangesCard';
+import { showList } from './links';
+
+function Comparison({ first, second }: { first: Worksheet; second: Worksheet }) {
+  const t = useTranslate();
+  const [a, b] = [thaw(first), thaw(second)];
+  const { inputs, results } = compareCalculations(a, b, t);
+  const named = (label: string, worksheet: Worksheet) =>
+    t('common.labelled', { label, text: fullName(worksheet) });
+  return (
+    <Columns
+      first={
+        <>
+          <Card gap="hair">
+            <Text variant="strong" tone="rect">
+              {named('A', first)}
+            </Text>
+            <Text variant="strong">{named('B', second)}</Text>
+          </Card>
+          <Card tight>
+            <Chart testID="comparison-chart" diagram={comparisonDiagram(a, b, t)} maxWidth={540} />
+          </Card>
+        </>
+      }
+      second={
+        <>
+          <ChangesCard kind="inputs" changes={inputs} />
+          <ChangesCard kind="results" changes={results} />
+        </>
+      }
+    />
+  );
+}
+
+export function CompareScreen() {
+  const t = useTranslate();
+  const { a, b } = useLocalSearchParams<{ a: string; b: string }>();
+  const { records } = useWorksheets();
+  if (!records) return null;
+  const [first, second] = [a, b].map((wanted) => records.find(({ id }) => id === wanted));
+  if (!first || !second) return <Trouble kind="gone" onPress={showList} />;
+  return (
+    <Screen title={t('worksheets.compare.title')} onBack={router.back}>
+      <Comparison first={first} second={second} />
+    </Screen>
+  );
+}

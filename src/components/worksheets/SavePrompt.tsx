@@ -1,0 +1,58 @@
+import { useState } from 'react';
+
+import { useTranslate } from '@/hooks/useTranslate';
+import type { Calculation } from '@/lib/calculation';
+import { newId } from '@/lib/device/ids';
+import { nextRevision, type Parent } from '@/lib/worksheet/revisions';
+import { useDraft } from '@/state/draft';
+import { saveWorksheet, useWorksheets } from '@/state/worksheets';
+import { Chip } from '@/ui/Chip';
+import { NamePrompt } from '@/ui/NamePrompt';
+import { Text } from '@/ui/Text';
+
+import { showWorksheet } from './links';
+
+export function SavePrompt({
+  calculation,
+  onClose,
+}: {
+  calculation: Calculation;
+  onClose: () => void;
+}) {
+  const t = useTranslate();
+  const revising = useDraft((draft) => draft.revising);
+  const { records } = useWorksheets();
+  const [id] = useState(newId);
+
+  const saveUnder = (parent: Parent | null) => (title: string) => {
+    if (!saveWorksheet({ id, title, calculation, parent })) return;
+    onClose();
+    showWorksheet(id);
+  };
+
+  const revision = revising && nextRevision(records ?? [], revising);
+  return (
+    <NamePrompt
+      title={t('worksheets.save')}
+      initial={revising?.title}
+      confirmLabel={revision ? t('worksheets.saveRevision', { revision }) : undefined}
+      onName={saveUnder(revising)}
+      onClose={onClose}
+    >
+      {(withName) =>
+        revising ? (
+          <Chip
+            icon="plus"
+            text={t('worksheets.saveAsNew')}
+            testID="save-as-new"
+            onPress={() => withName(saveUnder(null))}
+          />
+        ) : (
+          <Text variant="small" tone="soft">
+            {t('worksheets.saveText')}
+          </Text>
+        )
+      }
+    </NamePrompt>
+  );
+}

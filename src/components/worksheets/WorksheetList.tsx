@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { useIsWide } from '@/hooks/useIsWide';
+import { useTranslate } from '@/hooks/useTranslate';
+import { matcherFor } from '@/lib/text/search';
+import { newestFirst, orphanTest } from '@/lib/worksheet/revisions';
+import type { Worksheet } from '@/lib/worksheet/schema';
+import { SPACE } from '@/theme';
+import { Field } from '@/ui/Field';
+import { Notice } from '@/ui/Notice';
+
+import { DeletePrompt } from './DeletePrompt';
+import { WorksheetRow } from './WorksheetRow';
+
+export function WorksheetList({ worksheets }: { worksheets: readonly Worksheet[] }) {
+  const t = useTranslate();
+  const columns = useIsWide() ? 2 : 1;
+  const [query, setQuery] = useState('');
+  const [doomed, setDoomed] = useState<Worksheet | null>(null);
+  const isOrphan = orphanTest(worksheets);
+  const sorted = newestFirst(worksheets);
+  const matches = matcherFor(query);
+
+  return (
+    <>
+      <Field
+        name="search"
+        takes="text"
+        label={t('worksheets.search')}
+        enterKeyHint="search"
+        value={query}
+        onChangeText={setQuery}
+        style={styles.search}
+      />
+      <FlatList
+        key={columns}
+        numColumns={columns}
+        data={sorted.filter(({ title }) => matches(title))}
+        // By place, so that a search rewrites the rows on screen instead of building new ones.
+        keyExtractor={(_, index) => String(index)}
+        renderItem={({ item }) => (
+          <View style={[styles.cell, columns > 1 && styles.half]}>
+            <WorksheetRow worksheet={item} isOrphan={isOrphan(item)} onDelete={setDoomed} />
+          </View>
+        )}
+        initialNumToRender={8}
+        windowSize={3}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+        ListEmptyComponent={
+          <Notice testID="no-matches" text={t('worksheets.noMatches')} style={styles.none} />
+        }
+      />
+      {doomed && <DeletePrompt worksheet={doomed} onClose={() => setDoomed(null)} />}
+    </>
+  );
+}
+
+const HALF_GAP = SPACE.snug / 2;
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: SPACE.base, marginVertical: SPACE.hair },
+  list: { padding: SPACE.base - HALF_GAP, paddingTop: HALF_GAP },
+  cell: { padding: HALF_GAP },
+  half: { width: '50%' },
+  none: { margin: HALF_GAP },
+});

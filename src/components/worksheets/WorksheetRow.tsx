@@ -1,0 +1,63 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { STATUS_LOOK } from '@/components/result/statusLook';
+import { themedStyles, usePalette } from '@/hooks/useTheme';
+import { useTranslate } from '@/hooks/useTranslate';
+import { fullName } from '@/lib/worksheet/revisions';
+import type { Worksheet } from '@/lib/worksheet/schema';
+import { hardShadow, LIFT, OUTLINE, RADIUS, SPACE } from '@/theme';
+import { IconButton } from '@/ui/IconButton';
+import { SwipeToDelete } from '@/ui/SwipeToDelete';
+
+import { showWorksheet } from './links';
+import { WorksheetLine } from './WorksheetLine';
+
+interface Props {
+  worksheet: Worksheet;
+  isOrphan: boolean;
+  onDelete: (worksheet: Worksheet) => void;
+}
+
+export const WorksheetRow = memo(function WorksheetRow({ worksheet, isOrphan, onDelete }: Props) {
+  const t = useTranslate();
+  const styles = useStyles();
+  const stripe = usePalette()[STATUS_LOOK[worksheet.status].stripe];
+  return (
+    <SwipeToDelete onSwipe={() => onDelete(worksheet)}>
+      {(isSwiping) => (
+        <View style={styles.card}>
+          <View style={[styles.stripe, { backgroundColor: stripe }]} />
+          <WorksheetLine
+            testID="worksheet-row"
+            worksheet={worksheet}
+            remark={isOrphan && t('worksheets.originalDeleted')}
+            onPress={() => isSwiping || showWorksheet(worksheet.id)}
+            style={styles.line}
+          />
+          <IconButton
+            icon="trash-2"
+            tone="soft"
+            testID="delete-row"
+            label={t('worksheets.deleteNamed', { name: fullName(worksheet) })}
+            onPress={() => onDelete(worksheet)}
+          />
+        </View>
+      )}
+    </SwipeToDelete>
+  );
+});
+
+const useStyles = themedStyles((palette) => ({
+  card: {
+    flexDirection: 'row',
+    overflow: 'hidden',
+    borderRadius: RADIUS.button,
+    borderWidth: OUTLINE,
+    borderColor: palette.outline,
+    backgroundColor: palette.card,
+    ...hardShadow(LIFT.card, palette.cardShadow),
+  },
+  stripe: { width: SPACE.snug },
+  line: { flex: 1 },
+}));

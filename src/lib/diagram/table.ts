@@ -1,0 +1,20 @@
+import { type EquilibriumTable, MeasuredCurve } from '../column';
+import type { Diagram } from '../plot/layout';
+import { composition } from '../text/format';
+import { type Message, message, type Translate } from '../text/message';
+import { equilibriumMarks, squareDiagram } from './square';
+
+export function tableDiagram(table: EquilibriumTable, t: Translate): Diagram {
+  const marks = equilibriumMarks({ spec: { alpha: 0 }, options: { table } }, t);
+  return squareDiagram(marks, t('model.table.spoken', { points: table.x.length }), t);
+}
+
+/** What to say of a table beside its plot. */
+export function tableMessages(table: EquilibriumTable): Message[] {
+  const [azeotrope] = new MeasuredCurve(table).azeotropes();
+  return [
+    message('model.table.read', { points: table.x.length }),
+    ...(table.t ? [message('model.table.withTemperatures')] : []),
+    ...(azeotrope ? [message('model.table.azeotrope', { x: composition(azeotrope) })] : []),
+  ];
+}
