@@ -56,7 +56,7 @@ export const GivenField = memo(function GivenField(props: Props) {
       <Row wrap gap="hair">
         <Field
           name={`given-${kind}`}
-          symbol={kindSymbol(kind)}
+          symbol={kindSymbol(kind, unit)}
           label={name}
           takes={keypadFor(kind)}
           autoCapitalize="none"

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useTranslate } from '@/hooks/useTranslate';
 import { type GivenKind, kindName, unitsOf } from '@/lib/problem/catalogue';
@@ -18,7 +19,12 @@ export function UnitPicker({ kind, unit }: { kind: GivenKind; unit: string }) {
     setOpen(false);
   };
 
-  if (units.length < 2) return unit ? <Text variant="label">{unit}</Text> : null;
+  if (units.length < 2)
+    return unit ? (
+      <Text variant="label" style={styles.fixed}>
+        {unit}
+      </Text>
+    ) : null;
   return (
     <>
       <Chip
@@ -28,7 +34,7 @@ export function UnitPicker({ kind, unit }: { kind: GivenKind; unit: string }) {
         testID={`unit-of-${kind}`}
         aria-haspopup="dialog"
         onPress={() => setOpen(true)}
-        style={{ flexDirection: 'row-reverse' }}
+        style={styles.picker}
       />
       {isOpen && (
         <Sheet title={t(kindName(kind))} onClose={() => setOpen(false)}>
@@ -45,3 +51,10 @@ export function UnitPicker({ kind, unit }: { kind: GivenKind; unit: string }) {
     </>
   );
 }
+
+const WIDTH = 88;
+
+const styles = StyleSheet.create({
+  picker: { minWidth: WIDTH, flexDirection: 'row-reverse', alignSelf: 'stretch' },
+  fixed: { minWidth: WIDTH, textAlign: 'center' },
+});

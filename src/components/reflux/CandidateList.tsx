@@ -19,7 +19,7 @@ import { CandidateDetail } from './CandidateDetail';
 const STATUS_TONES = { feasible: 'rect', pinch: 'q', insufficient: 'error' } as const;
 
 const LOOKS: ColumnLooks<Tradeoff> = {
-  status: { wordWidth: 74, toneOf: ({ status }) => STATUS_TONES[status] },
+  status: { isNote: true, toneOf: ({ status }) => STATUS_TONES[status] },
 };
 
 interface Props {
@@ -40,7 +40,6 @@ export function CandidateList({ column, rows, open, onOpen, detailRef }: Props) 
         columns={candidateColumns(t)}
         looks={LOOKS}
         isMarked={({ isLeastEffort }) => isLeastEffort}
-        markNote={t('reflux.leastEffort')}
         testIdOf={(index) => `candidate-${index}`}
         open={open}
         onOpen={onOpen}

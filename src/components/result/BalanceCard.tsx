@@ -13,7 +13,7 @@ import {
   problemTerm,
   realFlowTerm,
 } from '@/lib/working/balance';
-import { amountText, equalityText } from '@/lib/working/entry';
+import { equalityText } from '@/lib/working/entry';
 import { Card } from '@/ui/Card';
 import { Row, Stack } from '@/ui/Flex';
 import { Icon } from '@/ui/Icon';
@@ -47,7 +47,7 @@ function FlowFigure({ calculation, flow }: { calculation: Calculation; flow: Flo
       <Text variant="figure">{perFeed.text}</Text>
       {real && (
         <Text variant="caption" tone="soft">
-          {amountText(real)}
+          {`${real.symbol} ${real.text}`}
         </Text>
       )}
     </Explained>
@@ -61,7 +61,9 @@ export function BalanceCard({ calculation, selected }: Omit<SelectionProps, 'onS
   const figures = (flows: Flow[]) =>
     flows.map((flow) => <FlowFigure key={flow} calculation={calculation} flow={flow} />);
   const caption = [
-    feed ? equalityText(feed) : t('result.perFeed'),
+    ...(feed
+      ? [equalityText(feed), t('result.flowsIn', { unit: feed.unit ?? '' })]
+      : [t('result.perFeed')]),
     ...(feedStage === null ? [] : [t('result.feedOn', { n: feedStage })]),
     ...(selected === null ? [] : [t('result.marked', { n: selected })]),
   ];

@@ -15,7 +15,7 @@ import type { SelectionProps } from './selection';
 
 const LOOKS: ColumnLooks<Stage> = {
   section: { wordWidth: 50, toneOf: ({ section }) => section },
-  mark: { wordWidth: 66, isRemark: true },
+  mark: { isNote: true, toneOf: () => 'q' },
 };
 
 interface Props extends SelectionProps {

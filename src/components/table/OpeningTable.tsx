@@ -13,8 +13,6 @@ interface Props<Item> {
   columns: readonly TableColumn<Item>[];
   looks: ColumnLooks<Item>;
   isMarked: (item: Item) => boolean;
-  /** Written under a marked row's cells. */
-  markNote?: string;
   testIdOf: (index: number) => string;
   open: number | null;
   onOpen: (index: number) => void;
@@ -24,7 +22,7 @@ interface Props<Item> {
 
 /** A table whose rows open. Rows that are not built yet keep their room. */
 export function OpeningTable<Item>(props: Props<Item>) {
-  const { items, looks, isMarked, markNote, testIdOf, open, onOpen, children } = props;
+  const { items, looks, isMarked, testIdOf, open, onOpen, children } = props;
   const columns = sizedColumns(props.columns, looks, items);
   const built = useGradualCount(items);
 
@@ -36,7 +34,6 @@ export function OpeningTable<Item>(props: Props<Item>) {
         key={index}
         {...{ item, index, columns, isOpen, onOpen }}
         isMarked={isMarked(item)}
-        note={isMarked(item) ? markNote : undefined}
         testID={testIdOf(index)}
       />
     );

@@ -12,11 +12,13 @@ export function TableHeadings<Item>({ columns }: { columns: readonly SizedColumn
   const styles = useStyles();
   return (
     <Row aria-hidden gap="none" style={[styles.row, styles.headings]}>
-      {columns.map(({ id, heading, isRemark, style }) => (
-        <Text key={id} variant="label" tone="soft" style={style}>
-          {isRemark ? '' : heading}
-        </Text>
-      ))}
+      {columns
+        .filter(({ isNote }) => !isNote)
+        .map(({ id, heading, style }) => (
+          <Text key={id} variant="label" tone="soft" style={style}>
+            {heading}
+          </Text>
+        ))}
     </Row>
   );
 }
@@ -27,40 +29,34 @@ interface Props<Item> {
   columns: readonly SizedColumn<Item>[];
   isOpen: boolean;
   isMarked: boolean;
-  /** A line under the cells. */
-  note?: string;
   onOpen: (index: number) => void;
   testID: string;
 }
 
 function ItemRow<Item>(props: Props<Item>) {
-  const { item, index, columns, isOpen, isMarked, note, onOpen, testID } = props;
+  const { item, index, columns, isOpen, isMarked, onOpen, testID } = props;
   const styles = useStyles();
-  const cells = columns.map((column) => ({ ...column, text: column.cell(item) }));
-  const spoken = cells.flatMap(({ heading, text }) => (text ? `${heading} ${text}` : []));
+  const cells = columns
+    .map((column) => ({ ...column, text: column.cell(item) }))
+    .filter(({ text }) => text);
   return (
     <Tappable
       testID={testID}
-      label={spoken.concat(note ?? []).join(', ')}
+      label={cells.map(({ heading, text }) => `${heading} ${text}`).join(', ')}
       aria-expanded={isOpen}
       onPress={() => onOpen(index)}
       style={[styles.row, isMarked && styles.marked, isOpen && styles.open]}
     >
-      {cells.map(({ id, text, wordWidth, toneOf, style }) => (
+      {cells.map(({ id, text, wordWidth, isNote, toneOf, style }) => (
         <Text
           key={id}
-          variant={wordWidth ? 'label' : 'number'}
+          variant={wordWidth || isNote ? 'label' : 'number'}
           tone={isOpen ? 'onBright' : toneOf?.(item)}
           style={style}
         >
           {text}
         </Text>
       ))}
-      {note && (
-        <Text variant="label" tone={isOpen ? 'onBright' : 'q'} style={styles.note}>
-          {note}
-        </Text>
-      )}
     </Tappable>
   );
 }
@@ -73,11 +69,10 @@ const useStyles = themedStyles((palette) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
-    paddingLeft: 6,
+    paddingLeft: SPACE.tight,
     paddingVertical: SPACE.hair,
   },
   headings: { paddingTop: 0 },
-  note: { flexBasis: '100%' },
   marked: { backgroundColor: palette.well },
   open: { backgroundColor: palette.selection },
 }));

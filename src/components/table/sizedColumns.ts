@@ -8,8 +8,8 @@ import { scaled } from '@/ui/typeface';
 export interface ColumnLook<Item> {
   /** Makes it a column of words, this wide at the least. */
   wordWidth?: number;
-  /** Most of its cells are empty, so it goes without a heading. */
-  isRemark?: boolean;
+  /** Puts it on a line of its own under the other cells, without a heading. */
+  isNote?: boolean;
   toneOf?: (item: Item) => Colour;
 }
 
@@ -20,6 +20,7 @@ export interface SizedColumn<Item> extends TableColumn<Item>, ColumnLook<Item> {
 }
 
 const GUTTER = 6;
+const OWN_LINE: TextStyle = { flexBasis: '100%' };
 
 /** One style object for each width, so that a cell whose text is unchanged does not render again. */
 const widthStyles = new Map<number, TextStyle>();
@@ -47,6 +48,7 @@ export function sizedColumns<Item>(
   };
   return columns.map((column) => {
     const look = looks[column.id];
+    if (look?.isNote) return { ...column, ...look, style: OWN_LINE };
     return { ...column, ...look, style: styleFor(look?.wordWidth ?? numberWidth(column)) };
   });
 }

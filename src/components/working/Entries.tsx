@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTranslate } from '@/hooks/useTranslate';
 import { plain } from '@/lib/text/notation';
-import { type Entry, sidesOf, type Step, stepText } from '@/lib/working/entry';
+import { type Entry, linesOf, sidesOf, type Step, stepText } from '@/lib/working/entry';
 import { SPACE } from '@/theme';
 import { Stack } from '@/ui/Flex';
 import { Text } from '@/ui/Text';
@@ -48,7 +48,7 @@ export function Entries({ entries }: { entries: readonly Entry[] }) {
             {entry.kind === 'step' ? (
               <StepView step={entry} />
             ) : (
-              entry.lines.map((pieces, line) => <Formula key={line} pieces={pieces} />)
+              linesOf(entry, t).map((pieces, line) => <Formula key={line} pieces={pieces} />)
             )}
           </Stack>
         )

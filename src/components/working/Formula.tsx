@@ -40,8 +40,8 @@ export function Formula({ pieces, variant = 'number' }: Props) {
         </View>
       </View>
     ) : (
-      <View key={i} style={styles.exponent}>
-        <Formula pieces={piece.body} variant="caption" />
+      <View key={i} style={styles[piece.shape]}>
+        <Formula pieces={piece.body} variant={piece.shape === 'exponent' ? 'caption' : variant} />
       </View>
     );
   });
@@ -57,10 +57,19 @@ const useStyles = themedStyles((palette) => ({
     flexShrink: 1,
     maxWidth: '100%',
   },
-  fraction: { alignItems: 'center', maxWidth: '100%' },
+  fraction: { paddingHorizontal: 2, alignItems: 'center', maxWidth: '100%' },
   bar: { alignSelf: 'stretch', height: 1, marginTop: 2, backgroundColor: palette.ink },
   root: { flexDirection: 'row', maxWidth: '100%', marginTop: 3 },
   radical: { flexShrink: 0 },
   radicand: { flexShrink: 1, borderTopWidth: 1, borderColor: palette.ink },
+  tallBrackets: {
+    maxWidth: '100%',
+    marginLeft: 2,
+    paddingHorizontal: 3,
+    borderLeftWidth: 1.5,
+    borderRightWidth: 1.5,
+    borderRadius: 9,
+    borderColor: palette.ink,
+  },
   exponent: { alignSelf: 'flex-start', top: -2 },
 }));

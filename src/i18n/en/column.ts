@@ -51,6 +51,8 @@ export const column = {
       outOfRange: 'No R up to %{max} is enough: lower x_D or raise q.',
     },
     noVapourFlag: 'Infeasible vapour in lower section: V′ must be above 0.',
+    fraction: 'fraction %{fraction}',
+    flowsIn: 'flows in %{unit}',
     role: { feed: 'Feed', condenser: 'Condenser', reboiler: 'Reboiler' },
     section: { rect: 'Rect.', strip: 'Strip.' },
     table: {

@@ -52,6 +52,8 @@ export const column: typeof english = {
       outOfRange: 'R 取到上限 %{max} 也不够，请减小 x_D 或增大 q。',
     },
     noVapourFlag: '提馏段气相流量不可行：V′ 须大于 0。',
+    fraction: '计 %{fraction} 块',
+    flowsIn: '流量单位 %{unit}',
     role: { feed: '进料板', condenser: '分凝器', reboiler: '再沸器' },
     section: { rect: '精馏段', strip: '提馏段' },
     table: {

@@ -35,11 +35,17 @@ function steppedMarks(calculation: Calculation, selected: number | null, t: Tran
   const { spec, options, result } = calculation;
   const { stages, feedStage, balance } = result;
   const stage = stages[(selected ?? 0) - 1];
+  const cascade = cascadeOf(spec, balance, options);
+  // A real tray's corner lies under the equilibrium curve, and its number must clear that curve.
+  const numbers = stageNumbers(stages, [selected, feedStage, stages.length]).map((number) => ({
+    ...number,
+    at: { x: number.at.x, y: cascade.equilibrium.vapour(number.at.x) },
+  }));
   return [
-    ...(options.murphree ? trayCurveMarks(cascadeOf(spec, balance, options), t) : []),
+    ...trayCurveMarks(cascade, t),
     staircaseMark(stages, 'staircase', t('chart.staircase')),
     ...(stage ? selectionMarks(stages, stage) : []),
-    ...stageNumbers(stages, [selected, feedStage, stages.length]),
+    ...numbers,
   ];
 }
 

@@ -84,8 +84,10 @@ export function kindName(kind: GivenKind): Message {
     : message(`problem.line.${LINE_KINDS[kind]}`);
 }
 
-export function kindSymbol(kind: GivenKind): string | undefined {
-  return isQuantity(kind) ? symbolOf(kind) : undefined;
+/** A unit of mass changes the quantity, and so the symbol. */
+export function kindSymbol(kind: GivenKind, unit?: string): string | undefined {
+  const quantity = unitsOf(kind).find(({ id }) => id === unit)?.quantity ?? kind;
+  return isQuantity(quantity) ? symbolOf(quantity) : undefined;
 }
 
 /** A value in this unit is `scale` × value + `offset` of `quantity`, in its base unit. */

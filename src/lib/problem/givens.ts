@@ -2,7 +2,7 @@ import { withoutDust } from '../column';
 import { readAmount } from '../input/amount';
 import { parseLine } from '../input/equation';
 import { normaliseTyping, type Reading, type TypedNumber } from '../input/number';
-import { isQuantity, type Measure, measureOf, type Quantity, symbolOf } from '../quantities';
+import { isQuantity, type Measure, measureOf, type Quantity } from '../quantities';
 import { type Message, message } from '../text/message';
 import type { LineName } from '../working/lines';
 import {
@@ -10,6 +10,7 @@ import {
   FEED_STATES,
   isGivenKind,
   kindName,
+  kindSymbol,
   lineOfKind,
   PERCENT,
   unitsOf,
@@ -100,7 +101,7 @@ export function givenMessage(given: Given): Message {
   const text = normaliseTyping(given.text);
   if (isQuantity(kind)) {
     const amount = unit === PERCENT ? `${text.replace(/\s*%$/, '')}%` : `${text} ${unit}`.trim();
-    return message('problem.stated', { symbol: symbolOf(kind), amount });
+    return message('problem.stated', { symbol: kindSymbol(kind, unit) ?? '', amount });
   }
   const label = isGivenKind(kind) ? kindName(kind) : kind;
   return message('common.labelled', { label, text: state ? message(`feedState.${state}`) : text });

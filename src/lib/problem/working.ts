@@ -1,6 +1,6 @@
 import type { ColumnOptions } from '../column';
 import { SPEC_FIELDS } from '../input/spec';
-import { isQuantity, QUANTITIES, type Quantity, symbolOf, unitOf } from '../quantities';
+import { isQuantity, measureOf, QUANTITIES, type Quantity, symbolOf, unitOf } from '../quantities';
 import { listOf, type Message, message, type Translate } from '../text/message';
 import {
   amountText,
@@ -31,18 +31,18 @@ function givensOf({ stated }: ProblemReading, quantities: readonly Quantity[]): 
 }
 
 /** Each given as entered, and in base units where it was entered in others. */
-function givenEntries(reading: ProblemReading, quantities: readonly Quantity[]): Entry[] {
-  return givensOf(reading, quantities).map((given) => {
+function givensEntry(reading: ProblemReading, quantities: readonly Quantity[]): Entry {
+  const items = givensOf(reading, quantities).map((given) => {
     const quantity = quantities.find((each) => reading.stated.get(each) === given)!;
     const isAsHeld = isQuantity(given.kind)
       ? given.unit === (unitOf(quantity) ?? '')
       : given.kind !== 'feedState';
     const held = equalityText(inputTerm(quantity, reading.values[quantity]!));
-    return remark(isAsHeld ? 'problem.given' : 'problem.givenAs', {
-      given: givenMessage(given),
-      held,
-    });
+    return isAsHeld
+      ? givenMessage(given)
+      : message('problem.givenAs', { given: givenMessage(given), held });
   });
+  return { kind: 'list', title: message('problem.given'), items };
 }
 
 /** The relations in symbols, then with what is known put in. */
@@ -127,7 +127,7 @@ function entriesFor(reading: ProblemReading, quantities: readonly Quantity[]): E
     (gap) => gap.givens.filter((given) => !givens.includes(given)).length <= 1
   );
   return [
-    ...givenEntries(reading, givens),
+    givensEntry(reading, givens),
     ...derivation.chainTo(quantities).flatMap((deduction) => deductionEntries(reading, deduction)),
     ...[...assumptionMessages(reading, quantities), ...related.map(gapMessage)].map((text) =>
       remark(text)
@@ -139,10 +139,14 @@ export function valueWorking(reading: ProblemReading, quantity: Quantity): Worki
   return { title: message(`quantity.${quantity}`), entries: entriesFor(reading, [quantity]) };
 }
 
-/** What leads a worked solution: all the givens, the way to the six, and all that has a unit. */
+/** What leads a worked solution: all the givens, the way to the six, and the flows and duties. */
 export function problemEntries({ givens }: SourceProblem, options: ColumnOptions): Entry[] {
   const reading = readProblem(givens, options);
-  const wanted = [...SPEC_FIELDS, ...reading.stated.keys(), ...QUANTITIES.filter(unitOf)];
+  const wanted = [
+    ...SPEC_FIELDS,
+    ...reading.stated.keys(),
+    ...QUANTITIES.filter((quantity) => ['molarFlow', 'duty'].includes(measureOf(quantity))),
+  ];
   return entriesFor(
     reading,
     wanted.filter((quantity) => quantity in reading.values)

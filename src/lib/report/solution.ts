@@ -4,7 +4,7 @@ import type { Translate } from '../text/message';
 import { type Row, rowsToText } from '../text/rows';
 import { FLOWS, flowWorking } from '../working/balance';
 import { minimumStagesEntry } from '../working/count';
-import { type Entry, stepText, type Working } from '../working/entry';
+import { type Entry, linesOf, stepText, type Working } from '../working/entry';
 import { LINE_NAMES, lineWorking } from '../working/lines';
 import { minimumRefluxWorking } from '../working/minimumReflux';
 import { stageEntries, stageTitle } from '../working/stage';
@@ -37,7 +37,7 @@ export function solutionSections(calculation: Calculation, t: Translate): Sectio
 
 export function entryLines(entry: Entry, t: Translate): string[] {
   if (entry.kind === 'remark') return [t(entry.text)];
-  const lines = entry.kind === 'step' ? [stepText(entry)] : entry.lines.map(flatten);
+  const lines = entry.kind === 'step' ? [stepText(entry)] : linesOf(entry, t).map(flatten);
   return [...(entry.title ? [t(entry.title)] : []), ...lines.map((line) => `    ${line}`)];
 }
 

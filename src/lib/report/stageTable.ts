@@ -19,7 +19,12 @@ export function stageColumns(options: ColumnOptions, t: Translate): StageColumn[
   const sections = { rect: t('result.section.rect'), strip: t('result.section.strip') };
   const mark = (stage: Stage) => {
     const tags = stageTags(stage, options).map((tag) => t(tag));
-    return [...tags, ...(stage.yNext === null ? [decimal(stage.fraction)] : [])].join(' ');
+    return [
+      ...tags,
+      ...(stage.yNext === null
+        ? [t('result.fraction', { fraction: decimal(stage.fraction) })]
+        : []),
+    ].join(' · ');
   };
   return [
     { id: 'n', heading: 'n', cell: ({ n }) => String(n) },

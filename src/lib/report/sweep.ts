@@ -16,12 +16,14 @@ function figureColumn(id: Figure, heading: string, format = decimal): TableColum
 
 /** What every candidate's row shows. */
 export function candidateColumns(t: Translate): TableColumn<Tradeoff>[] {
+  const statusOf = ({ status, isLeastEffort }: Tradeoff) =>
+    t(`status.${status}`) + (isLeastEffort ? ` ${t('reflux.leastEffort')}` : '');
   return [
     figureColumn('R', 'R'),
     figureColumn('ratio', symbolOf('ROverRmin'), refluxRatio),
-    { id: 'status', heading: t('reflux.status'), cell: ({ status }) => t(`status.${status}`) },
     figureColumn('totalStages', t('reflux.stages')),
     figureColumn('feedStage', t('result.role.feed'), String),
+    { id: 'status', heading: t('reflux.status'), cell: statusOf },
   ];
 }
 

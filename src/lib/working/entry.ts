@@ -2,7 +2,7 @@ import type { MessageKey } from '@/i18n';
 
 import { formatQuantity, isQuantity, type Quantity, symbolOf, unitOf } from '../quantities';
 import { asTyped, decimal } from '../text/format';
-import { type Message, message, type MessageValues } from '../text/message';
+import { type Message, message, type MessageValues, type Translate } from '../text/message';
 import { notation } from '../text/notation';
 import { type Expression, parseExpression } from './expression';
 import { flatten, joined, type Piece, typeset } from './typeset';
@@ -31,6 +31,7 @@ export interface Step {
 export type Entry =
   | Step
   | { kind: 'statement'; title?: Message; lines: Piece[][] }
+  | { kind: 'list'; title: Message; items: Message[] }
   | { kind: 'remark'; text: Message };
 
 export interface Working {
@@ -98,6 +99,14 @@ export function sidesOf({ formula, terms, result }: Step): Piece[][] {
   const numbers = typeset(formula, (name) => terms[name]?.text ?? name, ' × ');
   const amount = [amountText(result)];
   return typeof formula === 'object' ? [symbols, numbers, amount] : [symbols, amount];
+}
+
+/** The lines under the title of an entry that is neither a step nor a remark. */
+export function linesOf(
+  entry: Extract<Entry, { kind: 'statement' | 'list' }>,
+  t: Translate
+): Piece[][] {
+  return entry.kind === 'list' ? entry.items.map((item) => [t(item)]) : entry.lines;
 }
 
 export function stepText(shown: Step): string {

@@ -4,7 +4,7 @@ import { type Expression, PRECEDENCE } from './expression';
 export type Piece =
   | string
   | { shape: 'fraction'; over: Piece[]; under: Piece[] }
-  | { shape: 'root' | 'exponent'; body: Piece[] };
+  | { shape: 'root' | 'exponent' | 'tallBrackets'; body: Piece[] };
 
 /** Joins neighbouring strings, so that a line has as few pieces as it can. */
 export function joined(...parts: (Piece | Piece[])[]): Piece[] {
@@ -17,7 +17,10 @@ export function joined(...parts: (Piece | Piece[])[]): Piece[] {
   return line;
 }
 
-const bracketed = (pieces: Piece[]) => joined('(', pieces, ')');
+function bracketed(body: Piece[]): Piece[] {
+  const isTall = body.some((piece) => typeof piece !== 'string' && piece.shape === 'fraction');
+  return isTall ? [{ shape: 'tallBrackets', body }] : joined('(', body, ')');
+}
 
 /** Sets an expression as a book would, with each variable written by `show`. */
 export function typeset(
@@ -67,6 +70,7 @@ export function flatten(pieces: readonly Piece[]): string {
     if (piece.shape === 'fraction') {
       return `${asOneTerm(flatten(piece.over))} / ${asOneTerm(flatten(piece.under))}`;
     }
+    if (piece.shape === 'tallBrackets') return `(${flatten(piece.body)})`;
     return `${piece.shape === 'root' ? '√' : '^'}${asOneTerm(flatten(piece.body))}`;
   });
   return flat.join('');
