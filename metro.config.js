@@ -5,8 +5,12 @@ const config = getDefaultConfig(__dirname);
 /**
  * Modules that a library pulls in for a feature that the app does not use on that platform.
  * Gesture Handler uses Reanimated only if it finds it, and on the web CSS does the animating.
+ * Expo Router's native tabs bring a 1 MB icon font, and the app draws its own tabs.
  */
-const UNUSED = [{ name: /^react-native-(reanimated|worklets)$/, on: ['web'] }];
+const UNUSED = [
+  { name: /^react-native-(reanimated|worklets)$/, on: ['web'] },
+  { name: /^@expo-google-fonts\/material-symbols/, on: ['android', 'ios'] },
+];
 
 config.resolver.resolveRequest = (context, moduleName, platform) =>
   UNUSED.some(({ name, on }) => on.includes(platform) && name.test(moduleName))

@@ -1,18 +1,16 @@
 /** Writes the web app to dist/, or to the folder given. BASE_PATH=/path builds it for a sub-path. */
-import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { generateSW } from 'workbox-build';
 
 import { expo } from './expo';
+import { filesIn } from './filesIn';
 
 const site = process.argv[2] ?? 'dist';
 const basePath = process.env.BASE_PATH ?? '';
 
-const filesIn = (folder: string) =>
-  readdirSync(folder, { recursive: true, encoding: 'utf8' }).map((path) =>
-    path.replaceAll('\\', '/')
-  );
+const TREE_SHAKING = { EXPO_UNSTABLE_TREE_SHAKING: '1', EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1' };
 
 /** The folder of each route, so that a deep link works on a server that knows nothing of the app. */
 function routeFolders(): string[] {
@@ -25,7 +23,7 @@ async function build() {
   if (!/^(\/[\w.~-]+)*$/.test(basePath)) {
     throw new Error('BASE_PATH starts with a slash and ends without one, as in /courses/traystep');
   }
-  expo(['export', '--platform', 'web', '--output-dir', site]);
+  expo(['export', '--platform', 'web', '--output-dir', site], { env: TREE_SHAKING });
 
   // Expo puts the base path on its own scripts only, not on what public/index.html names.
   const page = readFileSync(join(site, 'index.html'), 'utf8').replace(

@@ -1,17 +1,10 @@
 import { execFileSync } from 'node:child_process';
 
-/** Runs Expo's command line with no network, and with unused exports left out of bundles. */
-export function expo(args: string[], cwd = process.cwd()): void {
-  const env = {
-    ...process.env,
-    EXPO_OFFLINE: '1',
-    EXPO_NO_TELEMETRY: '1',
-    EXPO_UNSTABLE_TREE_SHAKING: '1',
-    EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
-  };
+/** Runs Expo's command line without the network. */
+export function expo(args: string[], { cwd, env }: { cwd?: string; env?: object } = {}): void {
   execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
     cwd,
-    env,
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
     stdio: 'inherit',
   });
 }

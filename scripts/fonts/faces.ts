@@ -1,12 +1,14 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+
+import { filesIn } from '../filesIn';
 
 const google = (family: string, file: string) =>
   require.resolve(`@expo-google-fonts/${family}/${file.split('_')[1]}/${file}.ttf`);
 
 /**
  * The shipped fonts, by file name. The web goes without bold Chinese: browsers embolden the regular
- * face well enough, and the file would add a quarter to a first visit.
+ * face well enough, and the file would add 100 kB to a first visit.
  */
 export const FACES = [
   { name: 'heading', source: google('bricolage-grotesque', 'BricolageGrotesque_700Bold') },
@@ -24,7 +26,7 @@ export const webFile = (name: string) => `public/fonts/${name}.woff2`;
 /** Printable ASCII, and every character in the app's source outside comments. */
 export function usedCharacters(): string[] {
   const ascii = Array.from({ length: 95 }, (_, i) => String.fromCharCode(32 + i));
-  const source = readdirSync('src', { recursive: true, encoding: 'utf8' })
+  const source = filesIn('src')
     .filter((path) => /(?<!\.test)\.tsx?$/.test(path))
     .map((path) => readFileSync(join('src', path), 'utf8').replace(/^\s*(\/\/|\/?\*).*|\n/gm, ''));
   return [...new Set([...ascii, ...source.join('')])].sort();

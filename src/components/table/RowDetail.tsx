@@ -19,7 +19,13 @@ export function RowDetail({ title, onClose, children, ...rest }: Props) {
         <Heading level={3} variant="strong">
           {title}
         </Heading>
-        <IconButton icon="x" tone="soft" label={t('common.close')} onPress={onClose} />
+        <IconButton
+          icon="x"
+          tone="soft"
+          label={t('common.close')}
+          testID="close-detail"
+          onPress={onClose}
+        />
       </Row>
       {children}
     </Stack>

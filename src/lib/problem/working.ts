@@ -123,9 +123,7 @@ export function assumptionMessages(
 function entriesFor(reading: ProblemReading, quantities: readonly Quantity[]): Entry[] {
   const { derivation, gaps } = reading;
   const givens = [...derivation.givensBehind(quantities), ...quantities];
-  const related = gaps.filter(
-    (gap) => gap.givens.filter((given) => !givens.includes(given)).length <= 1
-  );
+  const related = gaps.filter((gap) => gap.givens.some((given) => givens.includes(given)));
   return [
     givensEntry(reading, givens),
     ...derivation.chainTo(quantities).flatMap((deduction) => deductionEntries(reading, deduction)),

@@ -1,0 +1,114 @@
+import * as fc from 'fast-check';
+
+import { TRANSLATORS } from '@/i18n';
+import {
+  anySpec,
+  ETHANOL_COLUMN,
+  ETHANOL_WATER,
+  forAll,
+  PURE,
+  TALL,
+  TEXTBOOK,
+} from '@test/support/columns';
+import { english } from '@test/support/english';
+import { near } from '@test/support/near';
+
+import { calculate } from '../calculation';
+import { candidatesOf, equilibriumOf, prepareColumn } from '../column';
+import { frameOf, toData, toPixel } from '../plot/frame';
+import { distance } from '../plot/geometry';
+import { diagramScene } from '../plot/layout';
+import { contains, moveView, UNIT_SQUARE } from '../plot/viewport';
+import { withLimits } from '../reflux/limits';
+import { columnDiagram } from './column';
+import { curveCrossings, offChartMessage } from './crossings';
+import { minimumRefluxDiagram } from './limits';
+import { refluxCurve } from './refluxCurve';
+import { closeUpOf, nearestStage, stepCorners } from './steps';
+
+const t = TRANSLATORS.en;
+const PHONE = { width: 312, height: 312 };
+
+test.each([TALL, PURE, { ...TEXTBOOK, R: 1.100002 }])(
+  'zoomed in, every stage can be read and tapped (%#)',
+  (spec) => {
+    const calculation = calculate(spec);
+    const { stages } = calculation.result;
+    for (const stage of stages) {
+      const frame = frameOf(closeUpOf(stages, stage), PHONE);
+      const [start, corner] = stepCorners(stages, stage).map((point) => toPixel(frame, point));
+      const { texts, paths } = diagramScene(columnDiagram(calculation, t, stage.n), frame);
+      expect(distance(start, corner)).toBeGreaterThan(40);
+      expect(nearestStage(stages, frame, { x: corner.x - 5, y: corner.y - 5 })).toBe(stage.n);
+      expect(texts.map(({ text }) => text)).toContain(String(stage.n));
+      expect(paths.filter(({ id }) => id?.startsWith('selected'))).toHaveLength(2);
+      expect(new Set(frame.yTicks.map(({ text }) => text)).size).toBeGreaterThan(1);
+    }
+  }
+);
+
+test('a zoom keeps the point under the fingers, and the view inside the square', () => {
+  const grabbed = { x: 0.3, y: 0.6 };
+  expect(moveView(UNIT_SQUARE, 2, grabbed, grabbed)).toEqual(
+    near({ x0: 0.15, x1: 0.65, y0: 0.3, y1: 0.8 })
+  );
+  expect(moveView(UNIT_SQUARE, 0.5, grabbed, { x: 9, y: 9 })).toEqual(UNIT_SQUARE);
+  const frame = frameOf(UNIT_SQUARE, PHONE);
+  expect(toData(frame, toPixel(frame, grabbed))).toEqual(near(grabbed));
+});
+
+test('every chart of any column stays inside its picture', () => {
+  forAll(
+    fc.tuple(anySpec, fc.boolean()),
+    ([spec, hasRange]) => {
+      const column = withLimits(prepareColumn(spec));
+      const candidates = hasRange
+        ? candidatesOf(column, { rLow: spec.R / 3, rHigh: spec.R, count: 4 })
+        : [];
+      const curve = refluxCurve(column, candidates, spec.R, t);
+      const square = frameOf(UNIT_SQUARE, PHONE);
+      const scenes = [
+        diagramScene(columnDiagram(calculate(spec), t, 1), square),
+        diagramScene(minimumRefluxDiagram(column, t), square),
+        diagramScene(curve.diagram, frameOf(curve.view, PHONE)),
+      ];
+      const numbers = scenes.flatMap(({ paths }) =>
+        paths.flatMap(({ d }) => d.split(/[MLZ ]|(?<=\d)a/).map(Number))
+      );
+      expect(numbers.filter((number) => !(number > -20 && number < 320))).toEqual([]);
+    },
+    150
+  );
+});
+
+test.each([
+  [{ ...TEXTBOOK, R: 0.8 }, {}],
+  [{ ...ETHANOL_COLUMN, R: 0.9 }, { table: ETHANOL_WATER }],
+])('too little reflux is flagged where the lines cut the curve (%#)', (spec, options) => {
+  const crossings = curveCrossings(calculate(spec, options));
+  expect(crossings).toHaveLength(2);
+  for (const { x, y } of crossings) expect(y).toEqual(near(equilibriumOf(spec, options).vapour(x)));
+});
+
+test('a crossing off the chart is flagged in words', () => {
+  const words = (q) => english(offChartMessage(calculate({ ...TEXTBOOK, q })));
+  expect([words(-1.5), words(-2)]).toEqual([
+    expect.stringContaining('off the chart, at (−1.7500'),
+    expect.stringContaining('parallel'),
+  ]);
+});
+
+test('the reflux curve tells 10 stages from 12 beside a candidate that needs 190', () => {
+  const candidates = [
+    { R: 1.1001, totalStages: 190 },
+    { R: 1.6, totalStages: 12 },
+    { R: 2.2, totalStages: 10 },
+  ];
+  const { view, spots } = refluxCurve(withLimits(prepareColumn(TEXTBOOK)), candidates, 900, t);
+  const [, twelve, ten] = spots.map((spot) =>
+    toPixel(frameOf(view, { width: 312, height: 243 }), spot)
+  );
+  expect(spots.every((spot) => contains(view, spot))).toBe(true);
+  expect(ten.y - twelve.y).toBeGreaterThan(7);
+  expect(view.x1).toBeLessThan(3);
+});

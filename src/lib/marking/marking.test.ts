@@ -1,0 +1,108 @@
+import * as fc from 'fast-check';
+
+import { TRANSLATORS } from '@/i18n';
+import { BENZENE_TOLUENE, exerciseSpec, forAll, PURE, TEXTBOOK } from '@test/support/columns';
+
+import { markWork } from '.';
+import { calculate } from '../calculation';
+import { studentDiagram } from '../diagram/studentWork';
+import { truthsOf } from './items';
+
+const mark = (calculation, answers) =>
+  markWork(
+    calculation,
+    Object.fromEntries(Object.entries(answers).map(([item, value]) => [item, String(value)]))
+  );
+const outcomes = ({ verdicts }) => [...verdicts.values()].map(({ outcome }) => outcome);
+
+test("the first wrong stage is judged from the student's own stage before it", () => {
+  const calculation = calculate({ alpha: 2.475, zF: 0.4, xD: 0.957, xB: 0.05, q: 1, R: 2.92 });
+  const marking = mark(calculation, {
+    x_1: 0.901,
+    x_2: 0.813,
+    x_3: 0.696,
+    x_4: 0.565,
+    x_5: '0.420',
+    x_6: 0.337,
+  });
+  expect(outcomes(marking)).toEqual(['right', 'right', 'right', 'right', 'wrong', 'carried']);
+  expect(marking.firstWrong).toMatchObject({
+    item: 'x_5',
+    fromOwn: expect.closeTo(0.445, 3),
+    mistake: undefined,
+  });
+});
+
+test.each([
+  ['vapourAsLiquid', { q: 0, R: 3 }, { q: 1 }],
+  ['vapourAsLiquid', { q: 0, R: 3 }, { Rmin: 1.1 }],
+  ['ratioAsReflux', { R: 2.2 }, { rectSlope: 0.667 }],
+  ['forwardEquilibrium', {}, { x_1: 0.979 }],
+  ['interceptWithoutXD', {}, { rectIntercept: 0.333 }],
+  ['interceptWithoutXD', {}, { x_1: 0.884, y_2: 0.923 }],
+  ['strippingSign', {}, { stripIntercept: 0.0167 }],
+  ['qLineSlope', { q: 1.5 }, { qSlope: 2 }],
+  ['switchAtFeed', { q: 0, R: 3 }, { feedStage: 5 }],
+  ['switchAtFeed', { q: 0, R: 3 }, { x_5: 0.4, y_6: 0.575 }],
+  ['reboilerTwice', {}, { totalStages: 12 }],
+  ['reboilerLeftOut', {}, { totalStages: 9.4 }],
+])('%s is named from %j, %j', (mistake, change, answers) => {
+  expect(mark(calculate({ ...TEXTBOOK, ...change }), answers).firstWrong.mistake).toBe(mistake);
+});
+
+test('mass fractions used as mole fractions are named', () => {
+  const problem = { givens: [], values: { wF: 0.459, wD: 0.9416, wB: 0.0427 } };
+  expect(mark(calculate(TEXTBOOK, {}, problem), { zF: 0.459 }).firstWrong.mistake).toBe(
+    'massAsMole'
+  );
+});
+
+test('a mistake that is never typed is still marked once', () => {
+  expect(outcomes(mark(calculate(TEXTBOOK), { x_1: 0.884, x_2: 0.827, x_3: 0.754 }))).toEqual([
+    'right',
+    'wrong',
+    'carried',
+  ]);
+});
+
+test('hand rounding is right, and the margin tightens near purity', () => {
+  expect(
+    outcomes(
+      mark(calculate(TEXTBOOK), { rectSlope: '2/3', stripIntercept: -0.017, totalStages: 11 })
+    )
+  ).toEqual(['right', 'right', 'right']);
+  expect(outcomes(mark(calculate(PURE), { x_1: 0.998 }))).toEqual(['wrong']);
+  expect(outcomes(mark(calculate(TEXTBOOK), { q: 'one' }))).toEqual(['unreadable']);
+});
+
+test("the engine's own numbers are all right, and are what retracing expects, under every option", () => {
+  const options = fc.constantFrom(
+    {},
+    { murphree: 0.7, condenser: 'partial' },
+    { table: BENZENE_TOLUENE }
+  );
+  forAll(
+    fc.tuple(exerciseSpec, options),
+    ([spec, chosen]) => {
+      const calculation = calculate(spec, chosen, { givens: [], values: {} });
+      const truths = [...truthsOf(calculation)].map(([item, value]) => [item, value.toFixed(12)]);
+      const verdicts = [...mark(calculation, Object.fromEntries(truths)).verdicts.values()];
+      expect(verdicts).toHaveLength(truths.length);
+      expect(
+        verdicts.filter(
+          ({ outcome, truth, fromOwn }) => outcome !== 'right' || Math.abs(truth - fromOwn) > 1e-6
+        )
+      ).toEqual([]);
+    },
+    100
+  );
+});
+
+test('the chart has only the steps that were typed, until the true ones are asked for', () => {
+  const calculation = calculate(TEXTBOOK);
+  const corners = (showsTruth) =>
+    studentDiagram(calculation, mark(calculation, { x_2: 0.79 }), showsTruth, TRANSLATORS.en)
+      .marks.filter(({ id }) => id)
+      .map(({ points }) => points.length);
+  expect([corners(false), corners(true)]).toEqual([[5], [23, 5]]);
+});

@@ -1,0 +1,111 @@
+import * as fc from 'fast-check';
+
+import { TRANSLATORS } from '@/i18n';
+import edges from '@test/cases/edges.json';
+import {
+  BENZENE_TOLUENE,
+  ETHANOL_COLUMN,
+  ETHANOL_WATER,
+  exerciseSpec,
+  forAll,
+  NO_MINIMUM,
+  TEXTBOOK,
+  VAPOUR_LIMITED,
+} from '@test/support/columns';
+import { falseSteps } from '@test/support/working';
+
+import { calculate } from '../calculation';
+import { prepareColumn } from '../column';
+import { withLimits } from '../reflux/limits';
+import { entryLines, solutionSections } from '../report/solution';
+import { plain } from '../text/notation';
+import { evaluate, parseExpression } from './expression';
+import { minimumRefluxWorking } from './minimumReflux';
+import { gillilandWorking, highLimitEntries, lowLimitEntries } from './reflux';
+import { stageEntries } from './stage';
+import { flatten, typeset } from './typeset';
+
+const t = TRANSLATORS.en;
+const textOf = (entries) => plain(entries.flatMap((entry) => entryLines(entry, t)).join('\n'));
+const allEntries = (spec, options) =>
+  solutionSections(calculate(spec, options), t).flatMap(({ entries }) => entries);
+
+test.each([
+  ['a - (b - c)', 'a − (b − c)', 5],
+  ['a / (b * c) / c', '(a / (b·c)) / c', 0.5],
+  ['-a / (b - 1)', '−a / (b − 1)', -3],
+  ['(a + b) ^ c', '(a + b)^c', 81],
+  ['max(0, c - b) + sqrt(a + b)', 'max(0, c − b) + √(a + b)', 3],
+])('%s keeps its meaning as text', (source, text, value) => {
+  const expression = parseExpression(source);
+  expect(flatten(typeset(expression, String, '·'))).toBe(text);
+  expect(evaluate(expression, { a: 6, b: 3, c: 2 })).toBe(value);
+});
+
+test('a negative number is bracketed where a sign comes before it', () => {
+  expect(flatten(typeset(parseExpression('q + 1 - q * q'), () => '−2', ' × '))).toBe(
+    '−2 + 1 − (−2) × (−2)'
+  );
+});
+
+describe("every formula shown gives the engine's number", () => {
+  test.each(edges.cases)('$why', ({ spec }) => {
+    expect(falseSteps(allEntries(spec))).toEqual([]);
+  });
+
+  test('under every option', () => {
+    const options = fc.constantFrom(
+      {},
+      { murphree: 0.6, condenser: 'partial' },
+      { overall: 0.5 },
+      { table: BENZENE_TOLUENE, murphree: 0.8 }
+    );
+    forAll(
+      fc.tuple(exerciseSpec, options),
+      ([spec, chosen]) => {
+        const column = withLimits(prepareColumn(spec, chosen));
+        const estimate =
+          spec.R > 1.05 * column.Rmin ? gillilandWorking(column, spec.R).entries : [];
+        expect(
+          falseSteps([...allEntries(spec, chosen), ...highLimitEntries(column), ...estimate])
+        ).toEqual([]);
+      },
+      120
+    );
+  });
+});
+
+test.each([
+  [VAPOUR_LIMITED, {}, /= 4\.2302\n.*vapour limit governs[^]*= 6\.5000/],
+  [NO_MINIMUM, {}, /= −0\.0222\n.*any reflux works[^]*Rmin = 0\.0000/],
+  [ETHANOL_COLUMN, { table: ETHANOL_WATER }, /= 0\.83\d\d\n.*tangent pinch governs[^]*= 1\.0538/],
+])(
+  'where the textbook formula does not govern, its value and the reason show (%#)',
+  (spec, options, shown) => {
+    const { entries } = minimumRefluxWorking(calculate(spec, options));
+    expect([textOf(entries), falseSteps(entries)]).toEqual([expect.stringMatching(shown), []]);
+  }
+);
+
+test('a sliver of a last stage is said not to count', () => {
+  const calculation = calculate({ alpha: 1.5, zF: 0.5, xD: 0.99, xB: 0.01, q: 1, R: 5.41258 });
+  expect(textOf(stageEntries(calculation, calculation.result.stages[40]))).toMatch(
+    /0\.0000447[^]*whole count is 40/
+  );
+});
+
+test('a step on a table names the neighbouring points', () => {
+  const calculation = calculate(TEXTBOOK, { table: BENZENE_TOLUENE });
+  expect(textOf(stageEntries(calculation, calculation.result.stages[2]))).toContain(
+    '(0.5810, 0.7770) and (0.7800, 0.9000)'
+  );
+});
+
+test('the limits give the stepped count beside Fenske, and a finite end without a pinch', () => {
+  expect(textOf(highLimitEntries(withLimits(prepareColumn(TEXTBOOK))))).toMatch(
+    /6\.5285[^]*6\.4269[^]*differ/
+  );
+  expect(textOf(lowLimitEntries(withLimits(prepareColumn(VAPOUR_LIMITED))))).toMatch(
+    /^There is no pinch.*finite count, 5\.\d{4}/
+  );
+});

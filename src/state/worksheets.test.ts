@@ -1,0 +1,249 @@
+import * as fc from 'fast-check';
+
+import { storage, stored } from '@test/standIns/storage';
+import { anySpec, BENZENE_TOLUENE, forAll, TEXTBOOK } from '@test/support/columns';
+import { english } from '@test/support/english';
+
+import { calculate } from '@/lib/calculation';
+import { thaw } from '@/lib/worksheet/freezing';
+
+const files = { sendFile: jest.fn(), pickFile: jest.fn() };
+jest.doMock('@/lib/device/storage', () => ({ storage }));
+jest.doMock('@/lib/device/files', () => files);
+jest.doMock('@/lib/device/durability', () => jest.requireActual('@/lib/device/durability.native'));
+
+const calculation = calculate(TEXTBOOK);
+
+/** The app's state, started afresh on the one storage: a restart, or a second browser tab. */
+function launch() {
+  const app = {};
+  jest.isolateModules(() => {
+    for (const name of ['worksheets', 'backup', 'unreadable', 'toast', 'draft', 'tables']) {
+      Object.assign(app, jest.requireActual(`./${name}`));
+    }
+  });
+  return Object.assign(app, {
+    save: (id, parent = null, saved = calculation) =>
+      app.saveWorksheet({ id, title: id, calculation: saved, parent }),
+    ids: () => app.worksheets.read().map(({ id }) => id),
+    toast: () => app.useToast.getState().toast?.text.key,
+    async restore(text, size = text.length) {
+      files.pickFile.mockResolvedValue({ size, text: async () => text });
+      const { value, error } = await app.restoreFromFile();
+      return (value ?? [error]).map(english).join(' ');
+    },
+  });
+}
+
+async function backupOf(...ids) {
+  const app = launch();
+  ids.forEach((id) => app.save(id));
+  app.keepTable('table', { ...BENZENE_TOLUENE, name: 'Benzene' });
+  await app.backUpEverything();
+  storage.reset();
+  return files.sendFile.mock.lastCall[0].content;
+}
+
+beforeEach(storage.reset);
+
+test('any result comes back from storage as it was saved', () => {
+  const app = launch();
+  const saved = [];
+  forAll(anySpec, (spec) => app.save(String(saved.push(calculate(spec))), null, saved.at(-1)), 60);
+  expect(launch().worksheets.read().map(thaw)).toEqual(saved);
+});
+
+test.each([
+  ['save', (app) => app.save('b')],
+  ['rename', (app) => app.renameWorksheet('a', 'other')],
+  ['delete', (app) => app.worksheets.remove('a')],
+  ['restore', (app, backup) => app.restore(backup)],
+])('a failed write during %s changes nothing, and says so', async (_, act) => {
+  const backup = await backupOf('z');
+  const app = launch();
+  app.save('a');
+  const before = [new Map(storage.items), app.worksheets.store.getState()];
+  storage.failsToWrite = true;
+  await act(app, backup);
+  expect([storage.items, app.worksheets.store.getState(), app.toast()]).toEqual([
+    ...before,
+    'storage.notSaved',
+  ]);
+});
+
+test('with a full quota, a save fails until a worksheet is deleted', () => {
+  const app = launch();
+  app.save('a');
+  storage.quota = 4500;
+  expect([app.save('b'), app.ids()]).toEqual([false, ['a']]);
+  app.worksheets.remove('a');
+  expect([app.save('b'), app.ids()]).toEqual([true, ['b']]);
+});
+
+test('storage that cannot be read shows as empty, and is not written over', () => {
+  launch().save('a');
+  storage.failsToRead = true;
+  const app = launch();
+  expect([app.ids(), app.save('b')]).toEqual([[], false]);
+  storage.failsToRead = false;
+  expect(app.ids()).toEqual(['a']);
+});
+
+test('a draft that cannot be saved stays in memory, with one toast', () => {
+  const app = launch();
+  storage.failsToWrite = true;
+  app.typeField('R', '2');
+  expect(app.toast()).toBe('storage.draftNotSaved');
+  app.hideToast();
+  app.typeField('R', '2.5');
+  expect([app.toast(), app.useDraft.getState().fields]).toEqual([undefined, { R: '2.5' }]);
+});
+
+describe('truncated JSON', () => {
+  let cut;
+  beforeEach(() => {
+    launch().save('a');
+    cut = storage.get('worksheets').slice(0, -40);
+    storage.set('worksheets', cut);
+  });
+
+  test('is told of once, outlives a save, and can be exported', async () => {
+    const app = launch();
+    expect([app.ids(), app.toast()]).toEqual([[], 'storage.unreadableFound']);
+    const later = launch();
+    expect([later.save('b'), later.ids(), later.toast()]).toEqual([true, ['b'], undefined]);
+    await later.exportUnreadable();
+    expect(JSON.parse(files.sendFile.mock.lastCall[0].content)).toEqual([
+      { key: 'worksheets', text: cut },
+    ]);
+  });
+
+  test('with no room for a copy blocks saving until it is discarded', () => {
+    storage.quota = 4500;
+    const app = launch();
+    expect([app.save('b'), storage.get('worksheets'), app.unreadableData()]).toEqual([
+      false,
+      cut,
+      [{ key: 'worksheets', text: cut }],
+    ]);
+    expect([app.discardUnreadable(), app.save('b')]).toEqual([true, true]);
+  });
+});
+
+test.each([{ stagesJson: '[{"n":1' }, { title: 7 }, { frozenAt: 'never' }])(
+  'a record with %j does not hide the others, and is kept',
+  (damage) => {
+    const first = launch();
+    ['a', 'b', 'c'].forEach((id) => first.save(id));
+    const [a, b, c] = stored('worksheets');
+    storage.set('worksheets', JSON.stringify({ version: 1, data: [a, { ...b, ...damage }, c] }));
+    const app = launch();
+    app.save('d');
+    expect(app.ids()).toEqual(['a', 'c', 'd']);
+    expect(JSON.parse(app.unreadableData()[0].text)).toEqual([{ ...b, ...damage }]);
+  }
+);
+
+test('data from a newer version is left untouched', () => {
+  for (const key of ['worksheets', 'draft']) storage.set(key, '{"version":2,"sheets":[]}');
+  const before = new Map(storage.items);
+  const app = launch();
+  app.typeField('R', '2');
+  expect([app.save('a'), app.toast(), storage.items]).toEqual([
+    false,
+    'storage.newerNotSaved',
+    before,
+  ]);
+});
+
+test('two tabs that save in turn keep each other’s worksheets and revision numbers', () => {
+  const [one, two] = [launch(), launch()];
+  two.ids();
+  one.save('a');
+  const [parent] = one.worksheets.read();
+  two.save('b', parent);
+  one.save('c', parent);
+  expect(stored('worksheets').map(({ id, revision }) => id + revision)).toEqual(['a1', 'b2', 'c3']);
+});
+
+describe('a restore', () => {
+  test('adds what is new, changes nothing that is there, and does nothing a second time', async () => {
+    const backup = await backupOf('a', 'b');
+    const app = launch();
+    app.save('a');
+    app.renameWorksheet('a', 'Mine');
+    expect(await app.restore(`\ufeff${backup}`)).toMatch(
+      /Worksheets: 1 added, 1 skipped.*Tables: 1 added/
+    );
+    expect(stored('worksheets').map(({ title }) => title)).toEqual(['Mine', 'b']);
+    const before = new Map(storage.items);
+    expect(await app.restore(backup)).toMatch(/0 added, 2 skipped.*0 added, 1 skipped/);
+    expect(storage.items).toEqual(before);
+  });
+
+  test('names what is wrong with a file', async () => {
+    const backup = await backupOf('a', 'b');
+    const app = launch();
+    expect(await app.restore('x,y\n0,0')).toContain('not a Traystep backup');
+    expect(await app.restore(backup.slice(0, 900))).toContain('damaged or cut short');
+    expect(await app.restore(backup.replace('"version":1', '"version":2'))).toContain('newer');
+    expect(await app.restore(backup, 6e7)).toContain('over 50 MB');
+    expect(app.ids()).toEqual([]);
+    expect(await app.restore(backup.replace('"status":"feasible"', '"status":1'))).toMatch(
+      /1 added.*Damaged records skipped: 1/
+    );
+  });
+});
+
+test('random saves, revisions, renames, deletions, restarts and failures match a plain list', () => {
+  const step = fc.record({
+    action: fc.constantFrom('save', 'revise', 'revise', 'rename', 'delete', 'restart'),
+    pick: fc.nat(),
+    fails: fc.constantFrom(false, false, false, true),
+  });
+  forAll(
+    fc.array(step, { minLength: 15, maxLength: 30 }),
+    (steps) => {
+      storage.reset();
+      let app = launch();
+      let model = [];
+      const everSaved = [];
+      steps.forEach(({ action, pick, fails }, i) => {
+        const [id, target] = [`w${i}`, everSaved[pick % everSaved.length]];
+        let next = model;
+        storage.failsToWrite = fails;
+        if (action === 'restart') {
+          app = launch();
+        } else if (action === 'save' || !target) {
+          app.save(id);
+          next = [...model, { id, title: id, rootId: id, parentId: null, revision: 1 }];
+        } else if (action === 'revise') {
+          app.save(id, target);
+          const numbers = [target, ...model]
+            .filter(({ rootId }) => rootId === target.rootId)
+            .map(({ revision }) => revision);
+          next = [
+            ...model,
+            {
+              id,
+              title: id,
+              rootId: target.rootId,
+              parentId: target.id,
+              revision: Math.max(...numbers) + 1,
+            },
+          ];
+        } else if (action === 'rename') {
+          app.renameWorksheet(target.id, id);
+          next = model.map((each) => (each.id === target.id ? { ...each, title: id } : each));
+        } else {
+          app.worksheets.remove(target.id);
+          next = model.filter((each) => each.id !== target.id);
+        }
+        if (!fails) everSaved.push(...next.slice(model.length));
+        if (!fails) model = next;
+        expect(app.worksheets.read()).toMatchObject(model);
+      });
+    },
+    25
+  );
+});

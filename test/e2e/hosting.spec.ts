@@ -1,0 +1,89 @@
+import { execFileSync } from 'node:child_process';
+import { once } from 'node:events';
+import { cpSync, readFileSync, writeFileSync } from 'node:fs';
+import { createServer } from 'node:http';
+
+import sirv from 'sirv';
+
+import { TEXTBOOK } from '../support/columns';
+import { expect, test } from './app';
+
+/** A static server that knows nothing of the app's routes. */
+async function serve(folder: string) {
+  const server = createServer(sirv(folder, { dev: true }))
+    .listen(0, '127.0.0.1')
+    .unref();
+  await once(server, 'listening');
+  return `http://127.0.0.1:${server.address().port}`;
+}
+
+test('the app can be installed, and asks to keep its storage', async ({ app, page, context }) => {
+  await app.installed();
+  const { errors, data } = await (await context.newCDPSession(page)).send('Page.getAppManifest');
+  expect([errors, JSON.parse(data).display]).toEqual([[], 'standalone']);
+  await page.evaluate('navigator.storage.persist = async () => (window.asked = true); 0');
+  await app.type(TEXTBOOK);
+  await app.saveAs('Kept');
+  expect(await page.evaluate('window.asked')).toBe(true);
+});
+
+test('over plain http it solves, saves and copies', async ({ app, page, baseURL }) => {
+  await page.goto(baseURL.replace('127.0.0.1', 'classroom.test'));
+  expect(await page.evaluate('isSecureContext')).toBe(false);
+  await app.type(TEXTBOOK);
+  await app.saveAs('Classroom');
+  await app.tap('share', 'copy-solution');
+  await expect(app.id('toast')).toContainText('已复制');
+  await page.goto(baseURL);
+  expect(await app.clipboard()).toMatch(/^塔阶计算单：Classroom r1/);
+});
+
+test('an update arrives at the next launch, and the draft is still there', async ({
+  app,
+  page,
+}, info) => {
+  cpSync('dist', info.outputPath(), { recursive: true });
+  await page.goto(await serve(info.outputPath()));
+  await app.installed();
+  await app.type(TEXTBOOK);
+
+  const rewrite = (file, from, to) =>
+    writeFileSync(
+      info.outputPath(file),
+      readFileSync(info.outputPath(file), 'utf8').replace(from, to)
+    );
+  rewrite('index.html', '<body>', '<body data-release="next">');
+  rewrite('sw.js', /(url:"index\.html",revision:")/, '$1next');
+  await page.evaluate(async () => {
+    const tookOver = new Promise(
+      (resolve) => (navigator.serviceWorker.oncontrollerchange = resolve)
+    );
+    await (await navigator.serviceWorker.ready).update();
+    await tookOver;
+  });
+  await app.goOffline();
+  await expect(page.locator('body')).toHaveAttribute('data-release', 'next');
+  await expect(app.id('total-stages')).toHaveText('10.3880');
+});
+
+test('under a sub-path, deep links work online and offline', async ({ app, page }, info) => {
+  test.setTimeout(900_000);
+  const env = { ...process.env, BASE_PATH: '/courses/traystep' };
+  execFileSync(
+    process.execPath,
+    ['--import', 'tsx', 'scripts/build.ts', info.outputPath('courses/traystep')],
+    { env, stdio: 'pipe' }
+  );
+  const home = `${await serve(info.outputPath())}/courses/traystep/`;
+
+  await page.goto(`${home}reflux`);
+  await app.tap('edit-inputs');
+  await app.type(TEXTBOOK);
+  await app.goOffline();
+  await app.saveAs('Deep');
+  await expect(page).toHaveURL(/traystep\/worksheets\/detail\?.*id=/);
+  await page.reload();
+  await expect(app.id('worksheet-detail')).toContainText('Deep r1');
+  await page.goto(home);
+  await expect(app.id('total-stages')).toHaveText('10.3880');
+});

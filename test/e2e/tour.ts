@@ -1,0 +1,91 @@
+import { TEXTBOOK } from '../support/columns';
+import type { App } from './app';
+
+const TABLE = 't/°C 110.6 100 90 80.1\nx 0 0.258 0.581 1\ny 0 0.456 0.777 1';
+
+/** Each stop is what to do to get there: ids to tap, fields to type, or givens to add. */
+const STOPS: Record<string, (string | object)[]> = {
+  'first launch': [],
+  'input errors': [{ ...TEXTBOOK, xB: 0.6, R: 'x' }],
+  insufficient: [{ xB: 0.05, q: -2, R: 2 }],
+  pinch: [{ q: 1, R: 1.1 }],
+  'feed stage': [{ q: 0.5, R: 3 }, 'stage-row-5'],
+  working: ['close-detail', 'rmin'],
+  share: ['close', 'share'],
+  'reflux row': ['close', 'compare-reflux', { rLow: 1, rHigh: 30, count: 4 }, 'candidate-2'],
+  gilliland: ['gilliland'],
+  limits: ['close', 'limit-minimum', 'limit-total', 'backwards', { stages: 12 }],
+  'no worksheets': ['tab-worksheets'],
+  'save prompt': ['tab-workbench', 'save-worksheet', 'confirm'],
+  worksheet: [
+    { title: 'Averyveryverylongtitlewithoutanyspacesatallinitwhatsoever' },
+    'confirm',
+    'copy-summary',
+  ],
+  revising: ['reopen', { R: 2.5 }],
+  'revision prompt': ['save-worksheet'],
+  'compare picker': ['confirm', 'compare'],
+  comparison: ['compare-with'],
+  list: ['tab-worksheets'],
+  'delete prompt': ['delete-row'],
+  backup: ['cancel', 'backup'],
+  tools: ['close', 'tab-workbench', 'tools'],
+  'empty problem': ['tool-problem'],
+  'given picker': ['add-given'],
+  clash: [
+    'close',
+    {
+      give: {
+        F: [15000, 'kg/h'],
+        wF: '40%',
+        MLight: 78,
+        MHeavy: 92,
+        xB: 0.02,
+        alpha: 2.5,
+        rectLine: 'y=0.75x+0.3',
+      },
+    },
+  ],
+  problem: [
+    { give: { feedState: 'subcooled' } },
+    {
+      'given-rectLine': 'y=0.75x+0.24',
+      'given-feedT': 25,
+      'given-bubbleT': 94,
+      'given-cpLiquid': 138,
+      'given-latent': 34920,
+    },
+  ],
+  units: ['unit-of-F'],
+  derivation: ['close', 'value-reboilerDuty'],
+  'real flows': ['close', 'send-to-workbench'],
+  check: ['tools', 'tool-check', { 'own-zF': 0.4, 'own-x_1': 0.906, 'own-Rmin': 1.34 }, 'reveal'],
+  model: [
+    'back',
+    'tools',
+    'tool-model',
+    'curve-table',
+    { table: TABLE },
+    'keep-table',
+    { title: 'Benzene' },
+    'confirm',
+    'kept-table',
+    'efficiency-murphree',
+    { efficiency: 0.7 },
+    'condenser-partial',
+  ],
+  'real trays': ['back', { R: 4 }, 'stage-row-2'],
+  about: ['tab-about', 'licences'],
+};
+
+/** Goes through every screen and sheet, and looks at each. */
+export async function tour(app: App, look: (stop: string) => Promise<void>) {
+  for (const [stop, moves] of Object.entries(STOPS)) {
+    for (const move of moves) {
+      if (typeof move === 'string') await app.tap(move);
+      else await ('give' in move ? app.give(move.give) : app.type(move));
+    }
+    await app.page.waitForTimeout(250);
+    await look(stop);
+  }
+}

@@ -1,0 +1,62 @@
+import { stored } from '../standIns/storage';
+import { BENZENE_TOLUENE, TEXTBOOK } from '../support/columns';
+import { launch, saveAs, shows, tap, textOf, type, valueOf } from './app';
+
+async function sendProblem() {
+  await launch('/problem');
+  for (const [kind, value] of Object.entries({
+    alpha: 2.5,
+    zF: 0.36,
+    xD: 0.915,
+    xB: 0.05,
+    q: 1.5,
+    ROverRmin: 1.5,
+    F: 100,
+  })) {
+    await tap('add-given', `add-${kind}`);
+    await type({ [`given-${kind}`]: value });
+  }
+  await tap('send-to-workbench');
+}
+
+test('a problem is frozen with its worksheet, returns on Reopen, and detaches on an edit', async () => {
+  await sendProblem();
+  expect(textOf('total-stages') + textOf('balance')).toMatch(/^11\.2567.*D 35\.8382/);
+  await saveAs('E11');
+  await tap('tab-workbench', 'problem-attached', 'clear-problem', 'confirm');
+  await tap('tab-worksheets', 'worksheet-row', 'reopen', 'problem-attached');
+  expect(valueOf('given-ROverRmin')).toBe('1.5');
+  await tap('back');
+  await type({ q: 1 });
+  expect([shows('problem-attached'), textOf('balance').includes('kmol/h')]).toEqual([false, false]);
+});
+
+test('a problem stays attached under an option only while it leads to the same six', async () => {
+  await sendProblem();
+  await tap('tools', 'tool-model', 'condenser-partial', 'curve-table');
+  expect(stored('draft').problem).not.toBeNull();
+  await type({ table: `${BENZENE_TOLUENE.x}\n${BENZENE_TOLUENE.y}` });
+  await tap('use-table');
+  expect(stored('draft').problem).toBeNull();
+});
+
+test('Murphree trays under a partial condenser are named beside the result', async () => {
+  await launch();
+  await type(TEXTBOOK);
+  await tap('tools', 'tool-model', 'efficiency-murphree', 'condenser-partial');
+  await type({ efficiency: '70%' });
+  await tap('back');
+  expect(textOf('answer')).toMatch(/14\.3400.*Murphree efficiency 0\.7, partial condenser/);
+  expect(textOf('stage-row-1')).toContain('Condenser');
+});
+
+test('Check my work hides the right values until they are asked for', async () => {
+  await launch();
+  await type(TEXTBOOK);
+  await tap('tools', 'tool-check');
+  await type({ 'own-x_1': 0.979 });
+  expect(textOf('check-outcome')).toContain('used forwards');
+  expect(shows('truth-x_1')).toBe(false);
+  await tap('reveal');
+  expect(textOf('truth-x_1')).toContain('0.8837');
+});
