@@ -29,7 +29,7 @@ export function hideToast(): void {
 }
 
 /** Counts a sheet as open until the returned function is called. */
-export function holdToastForSheet(): () => void {
+export function countOpenSheet(): () => void {
   const count = (change: number) =>
     useToast.setState(({ openSheets }) => ({ openSheets: openSheets + change }));
   count(1);

@@ -10,7 +10,7 @@ export function Columns({ first, second }: { first: ReactNode; second: ReactNode
   const isWide = useIsWide();
   return (
     <View style={styles.columns}>
-      <Scroller>
+      <Scroller tabIndex={0}>
         {first}
         {!isWide && second}
       </Scroller>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
 
 import { themedStyles, usePalette } from '@/hooks/useTheme';
@@ -24,11 +24,26 @@ export interface FieldProps extends Omit<TextInputProps, 'style'> {
 }
 
 export function Field(props: FieldProps) {
-  const { name, label, symbol, takes = 'number', invalid = false, style, ...input } = props;
+  const {
+    name,
+    label,
+    symbol,
+    takes = 'number',
+    invalid = false,
+    autoFocus,
+    style,
+    ...input
+  } = props;
   const t = useTranslate();
   const styles = useStyles();
   const palette = usePalette();
   const [isFocused, setFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  // A moment late, so that a sheet which is opening or closing has finished moving the focus.
+  useEffect(() => {
+    const timer = autoFocus ? setTimeout(() => inputRef.current?.focus()) : undefined;
+    return () => clearTimeout(timer);
+  }, [autoFocus]);
   const spoken = plain(symbol ? `${symbol} ${label}` : label);
 
   return (
@@ -41,6 +56,7 @@ export function Field(props: FieldProps) {
       </View>
       <View style={styles.line}>
         <TextInput
+          ref={inputRef}
           testID={`field-${name}`}
           aria-label={spoken}
           aria-invalid={invalid}

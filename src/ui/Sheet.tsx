@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
 import { plain } from '@/lib/text/notation';
-import { holdToastForSheet } from '@/state/toast';
+import { countOpenSheet } from '@/state/toast';
 import { MOTION_MS, OUTLINE, RADIUS, SPACE } from '@/theme';
 
 import { Row, Stack } from './Flex';
@@ -31,7 +31,7 @@ export function Sheet({ title, onClose, children, pinned, footer }: SheetProps) 
   const insets = useSafeAreaInsets();
   const easing = useEasing(MOTION_MS.enter);
   const [isShown, setShown] = useState(false);
-  useEffect(() => holdToastForSheet(), []);
+  useEffect(() => countOpenSheet(), []);
 
   const place = {
     marginTop: insets.top + SPACE.vast,

@@ -19,7 +19,7 @@ beforeEach(() => {
   Object.assign(clipboard, { text: '', refuses: false });
 });
 
-export const settle = () => act(() => jest.advanceTimersByTimeAsync(100));
+export const settle = () => act(() => jest.advanceTimersByTimeAsync(400));
 
 /** Starts the app with nothing but what storage holds. */
 export async function launch(initialUrl = '/') {

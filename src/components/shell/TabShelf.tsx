@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { View } from 'react-native';
 
 import { useIsWide } from '@/hooks/useIsWide';
+import { useJustAfterSheet } from '@/hooks/useJustAfterSheet';
 import { themedStyles } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
 import { RADIUS, SPACE } from '@/theme';
@@ -23,6 +24,8 @@ export function TabShelf({ state, navigation, insets }: BottomTabBarProps) {
   const t = useTranslate();
   const styles = useStyles();
   const isWide = useIsWide();
+
+  const isGuarded = useJustAfterSheet();
 
   const open = (name: string, isCurrent: boolean) => {
     // A stack inside the current tab hears this, and goes back to its first screen.
@@ -61,7 +64,7 @@ export function TabShelf({ state, navigation, insets }: BottomTabBarProps) {
     );
   }
   return (
-    <View>
+    <View style={isGuarded && styles.guarded}>
       <FooterNote />
       <View role="navigation" style={[styles.shelf, { paddingBottom: insets.bottom }]}>
         {tabs}
@@ -71,6 +74,7 @@ export function TabShelf({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 const useStyles = themedStyles((palette) => ({
+  guarded: { pointerEvents: 'none' },
   shelf: { flexDirection: 'row', flexWrap: 'wrap', backgroundColor: palette.shelf },
   rail: {
     minWidth: 88,

@@ -11,7 +11,7 @@ import type { SizedColumn } from './sizedColumns';
 export function TableHeadings<Item>({ columns }: { columns: readonly SizedColumn<Item>[] }) {
   const styles = useStyles();
   return (
-    <Row aria-hidden gap="none" style={[styles.row, styles.headings]}>
+    <Row gap="none" style={[styles.row, styles.headings]}>
       {columns
         .filter(({ isNote }) => !isNote)
         .map(({ id, heading, style }) => (
@@ -42,7 +42,6 @@ function ItemRow<Item>(props: Props<Item>) {
   return (
     <Tappable
       testID={testID}
-      label={cells.map(({ heading, text }) => `${heading} ${text}`).join(', ')}
       aria-expanded={isOpen}
       onPress={() => onOpen(index)}
       style={[styles.row, isMarked && styles.marked, isOpen && styles.open]}
