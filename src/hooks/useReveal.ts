@@ -1,4 +1,4 @@
-import { type RefObject, useEffect, useReducer, useRef } from 'react';
+import { type RefObject, useDeferredValue, useEffect, useReducer, useRef } from 'react';
 import type { ScrollView, View } from 'react-native';
 
 export interface Extent {
@@ -24,7 +24,9 @@ export function useReveal(headroom: number) {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const targetRef = useRef<View>(null);
-  const [requests, reveal] = useReducer((count: number) => count + 1, 0);
+  const [asked, reveal] = useReducer((count: number) => count + 1, 0);
+  // Targets render from deferred values, so the scroll waits for the same render.
+  const requests = useDeferredValue(asked);
 
   useEffect(() => {
     if (requests === 0) return;

@@ -14,8 +14,12 @@ export type Language = (typeof LANGUAGES)[number];
 
 function translatorFor(locale: Language): Translate {
   const i18n = new I18n({ [locale]: { zh, en }[locale] }, { locale, defaultLocale: locale });
-  const t: Translate = (text, values) =>
-    typeof text === 'string' ? i18n.t(text, values) : i18n.t(text.key, text.values);
+  // Most of what a keystroke redraws is labels without values, which are looked up only once.
+  const labels: Partial<Record<MessageKey, string>> = {};
+  const t: Translate = (text, values) => {
+    if (typeof text !== 'string') return t(text.key, text.values);
+    return values ? i18n.t(text, values) : (labels[text] ??= i18n.t<string>(text));
+  };
 
   // One pass, after the subscripts: a user's "%{title}" or "a_b" in a value stays as it is.
   i18n.interpolate = (_, template, values: MessageValues) =>

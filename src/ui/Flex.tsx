@@ -3,6 +3,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { SPACE } from '@/theme';
 
+import { IN_FLOW } from './inFlow';
 import { mapValues } from './mapValues';
 
 export interface FlexProps extends ViewProps {
@@ -20,7 +21,7 @@ export function Row({ wrap, style, ...rest }: FlexProps & { wrap?: boolean }) {
   return <Stack {...rest} style={[styles.row, wrap && styles.wrap, style]} />;
 }
 
-const gaps = StyleSheet.create(mapValues({ ...SPACE, none: 0 }, (gap) => ({ gap })));
+const gaps = StyleSheet.create(mapValues({ ...SPACE, none: 0 }, (gap) => ({ gap, ...IN_FLOW })));
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

@@ -10,6 +10,8 @@ import {
 import { plain } from '@/lib/text/notation';
 import { RADIUS, TOUCH } from '@/theme';
 
+import { IN_FLOW } from './inFlow';
+
 export interface TappableProps extends Omit<PressableProps, 'style' | 'children'> {
   children?: ReactNode;
   /** Its spoken name, where the content does not give one. */
@@ -35,6 +37,7 @@ export function Tappable({ label, chosen, style, ...rest }: TappableProps) {
 
 const styles = StyleSheet.create({
   base: {
+    ...IN_FLOW,
     minHeight: TOUCH,
     minWidth: TOUCH,
     maxWidth: '100%',

@@ -4,6 +4,7 @@ import { themedStyles } from '@/hooks/useTheme';
 import { runsOf } from '@/lib/text/notation';
 import { type Colour, TYPE_SCALE, type Variant } from '@/theme';
 
+import { IN_FLOW } from './inFlow';
 import { mapValues } from './mapValues';
 import { fallbackFontOf, fontLength, fontOf, SUBSCRIPT_SHIFT } from './typeface';
 
@@ -14,6 +15,7 @@ export const TYPE_STYLES = StyleSheet.create(
     lineHeight: fontLength(lineHeight),
     fontVariant: ['tabular-nums'],
     flexShrink: 1,
+    ...IN_FLOW,
   }))
 );
 

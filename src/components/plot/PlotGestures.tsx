@@ -1,4 +1,4 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useLayoutEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -14,8 +14,14 @@ const TAP_SLOP = 8;
 class Grip {
   private start: { frame: Frame; pixel: Point } | null = null;
 
-  take(frame: Frame, pixel: Point): void {
-    this.start = { frame, pixel };
+  constructor(private frame: Frame) {}
+
+  see(frame: Frame): void {
+    this.frame = frame;
+  }
+
+  take(pixel: Point): void {
+    this.start = { frame: this.frame, pixel };
   }
 
   moved(to: Point, scale = 1): Viewport | null {
@@ -36,7 +42,8 @@ interface Props {
 
 export function PlotGestures({ frame, children, onTap, onView, testID }: Props) {
   const surface = useRef<View>(null);
-  const [grip] = useState(() => new Grip());
+  const [grip] = useState(() => new Grip(frame));
+  useLayoutEffect(() => grip.see(frame), [grip, frame]);
   // One finger scrolls the page until the chart is zoomed in.
   const canPan = !!onView && !isWhole(frame.view);
 
@@ -47,7 +54,7 @@ export function PlotGestures({ frame, children, onTap, onView, testID }: Props) 
 
   useWheelZoom(surface, (scale, at) => {
     if (!onView || (scale <= 1 && !canPan)) return false;
-    grip.take(frame, at);
+    grip.take(at);
     move(at, scale);
     return true;
   });
@@ -62,13 +69,13 @@ export function PlotGestures({ frame, children, onTap, onView, testID }: Props) 
     .enabled(canPan)
     .maxPointers(1)
     .minDistance(TAP_SLOP)
-    .onBegin((at) => grip.take(frame, at))
+    .onBegin((at) => grip.take(at))
     .onUpdate((at) => move(at));
   const pinch = Gesture.Pinch()
     .runOnJS(true)
     .enabled(!!onView)
     .withTestId(`${testID}-pinch`)
-    .onStart(({ focalX: x, focalY: y }) => grip.take(frame, { x, y }))
+    .onStart(({ focalX: x, focalY: y }) => grip.take({ x, y }))
     .onUpdate(({ focalX: x, focalY: y, scale, numberOfPointers }) => {
       // The focus jumps to the finger that is left when the other lifts.
       if (numberOfPointers > 1) move({ x, y }, scale);

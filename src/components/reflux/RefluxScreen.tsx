@@ -36,8 +36,9 @@ function Comparison({ column, currentR }: { column: BoundedColumn; currentR?: nu
     const { range, errors } = readRange(text, unit, column.Rmin);
     return { rows: range ? tradeoffsOf(column, candidatesOf(column, range)) : [], errors };
   }, [column, text, unit]);
-  // The list follows a keystroke's first paint, which has the curve.
+  // The list follows the first paint of a keystroke or a tap, which has the curve.
   const listed = useDeferredValue(rows);
+  const opened = useDeferredValue(open);
 
   const openAndReveal = (index: number | null) => {
     openCandidate(index);
@@ -60,7 +61,8 @@ function Comparison({ column, currentR }: { column: BoundedColumn; currentR?: nu
         {!isWide && curve}
         {listed.length > 0 ? (
           <CandidateList
-            {...{ column, open }}
+            column={column}
+            open={opened}
             rows={listed}
             onOpen={openAndReveal}
             detailRef={targetRef}

@@ -45,11 +45,12 @@ export function ResultView(props: Props) {
   /** The height of the chart's place while the table is in view and the chart is not. */
   const [vacated, setVacated] = useState<number | null>(null);
 
-  // What lies below the chart follows a keystroke's first paint.
+  // What lies below the chart follows the first paint of a keystroke or a tap.
   const lagging = useDeferredValue(calculation, null);
   const details = calculation && lagging;
   const count = calculation?.result.stages.length ?? 0;
   const selected = calculation?.result.stages[(props.selected ?? 0) - 1]?.n ?? null;
+  const opened = useDeferredValue(selected);
   const isDocked = canDock && selected !== null && vacated !== null;
 
   const select = (stage: number | null) => {
@@ -98,14 +99,14 @@ export function ResultView(props: Props) {
           </View>
         )}
         {actions}
-        {details && <BalanceCard calculation={details} selected={selected} />}
+        {details && <BalanceCard calculation={details} selected={opened} />}
         {details && <LinesCard calculation={details} />}
         {details && count > 0 && (
           <StageTable
             ref={tableRef}
             evidenceRef={targetRef}
             calculation={details}
-            selected={selected}
+            selected={opened}
             onSelect={selectAndReveal}
           />
         )}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { useGradualCount } from '@/hooks/useGradualCount';
@@ -23,7 +23,10 @@ interface Props<Item> {
 /** A table whose rows open. Rows that are not built yet keep their room. */
 export function OpeningTable<Item>(props: Props<Item>) {
   const { items, looks, isMarked, testIdOf, open, onOpen, children } = props;
-  const columns = sizedColumns(props.columns, looks, items);
+  const columns = useMemo(
+    () => sizedColumns(props.columns, looks, items),
+    [props.columns, looks, items]
+  );
   const built = useGradualCount(items);
 
   const rows = items.flatMap((item, index) => {

@@ -1,30 +1,35 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslate } from '@/hooks/useTranslate';
+import { textWidth } from '@/lib/plot/scene';
 import { plain } from '@/lib/text/notation';
 import { type Entry, linesOf, sidesOf, type Step, stepText } from '@/lib/working/entry';
-import { SPACE } from '@/theme';
+import { joined } from '@/lib/working/typeset';
+import { SPACE, TYPE_SCALE } from '@/theme';
 import { Stack } from '@/ui/Flex';
 import { Text } from '@/ui/Text';
+import { scaled } from '@/ui/typeface';
 
 import { Formula } from './Formula';
 
 /** Symbols, then the numbers put in, then the result, with the equals signs in a column. */
 function StepView({ step }: { step: Step }) {
-  const sides = sidesOf(step);
+  const { symbol } = step.result;
+  const [first = [], ...rest] = sidesOf(step).map((side) => joined('= ', side));
+  const indent = scaled(Math.ceil(textWidth(symbol, TYPE_SCALE.number[1])) + SPACE.hair);
   return (
-    <View accessible role="math" aria-label={plain(stepText(step))} style={styles.step}>
-      {sides.map((pieces, i) => (
-        <View key={i} style={styles.side}>
-          <Text variant="number" style={[styles.lead, i > 0 && styles.repeated]}>
-            {step.result.symbol}
-          </Text>
-          <Text variant="number" style={styles.lead}>
-            {' = '}
-          </Text>
-          <Formula pieces={pieces} variant={i === sides.length - 1 ? 'figure' : 'number'} />
-        </View>
-      ))}
+    <View accessible role="math" aria-label={plain(stepText(step))} style={styles.lines}>
+      <View style={styles.first}>
+        <Text variant="number" style={{ minWidth: indent, flexShrink: 0 }}>
+          {symbol}
+        </Text>
+        <Formula pieces={first} />
+      </View>
+      <View style={[styles.lines, { paddingLeft: indent }]}>
+        {rest.map((pieces, i) => (
+          <Formula key={i} pieces={pieces} variant={i === rest.length - 1 ? 'figure' : 'number'} />
+        ))}
+      </View>
     </View>
   );
 }
@@ -58,9 +63,6 @@ export function Entries({ entries }: { entries: readonly Entry[] }) {
 }
 
 const styles = StyleSheet.create({
-  step: { gap: SPACE.hair },
-  side: { flexDirection: 'row', alignItems: 'center' },
-  lead: { flexShrink: 0 },
-  // Later lines keep the symbol's width without showing it.
-  repeated: { opacity: 0 },
+  lines: { gap: SPACE.hair },
+  first: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -10,6 +10,8 @@ import { SPACE } from '@/theme';
 import { Tappable, type TappableProps } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
 
+const dotted = (...parts: (string | false | null)[]) => parts.filter(Boolean).join(' · ');
+
 interface Props extends TappableProps {
   worksheet: Worksheet;
   remark: string | false;
@@ -21,7 +23,6 @@ export function WorksheetLine({ worksheet, remark, style, ...rest }: Props) {
   const { status, totalStages, frozenAt, options } = worksheet;
   const count =
     totalStages !== null && t('worksheets.stageCount', { stages: decimal(totalStages) });
-  const dotted = (...parts: (string | false | null)[]) => parts.filter(Boolean).join(' · ');
   return (
     <Tappable {...rest} style={[styles.line, style]}>
       <Text variant="strong">{fullName(worksheet)}</Text>

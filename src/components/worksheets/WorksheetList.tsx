@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useIsWide } from '@/hooks/useIsWide';
@@ -18,9 +18,14 @@ export function WorksheetList({ worksheets }: { worksheets: readonly Worksheet[]
   const columns = useIsWide() ? 2 : 1;
   const [query, setQuery] = useState('');
   const [doomed, setDoomed] = useState<Worksheet | null>(null);
-  const isOrphan = orphanTest(worksheets);
-  const sorted = newestFirst(worksheets);
-  const matches = matcherFor(query);
+  const isOrphan = useMemo(() => orphanTest(worksheets), [worksheets]);
+  const sorted = useMemo(() => newestFirst(worksheets), [worksheets]);
+  // The letter shows first, and a further one can cut the list's render short.
+  const sought = useDeferredValue(query);
+  const found = useMemo(() => {
+    const matches = matcherFor(sought);
+    return sorted.filter(({ title }) => matches(title));
+  }, [sorted, sought]);
 
   return (
     <>
@@ -36,7 +41,7 @@ export function WorksheetList({ worksheets }: { worksheets: readonly Worksheet[]
       <FlatList
         key={columns}
         numColumns={columns}
-        data={sorted.filter(({ title }) => matches(title))}
+        data={found}
         // By place, so that a search rewrites the rows on screen instead of building new ones.
         keyExtractor={(_, index) => String(index)}
         renderItem={({ item }) => (
@@ -45,7 +50,7 @@ export function WorksheetList({ worksheets }: { worksheets: readonly Worksheet[]
           </View>
         )}
         initialNumToRender={8}
-        windowSize={3}
+        windowSize={2}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
         ListEmptyComponent={

@@ -1,5 +1,4 @@
 import type { Equilibrium, LiftedPoint } from './equilibrium';
-import type { Mixture } from './mixture';
 import { gap } from './precision';
 import type { Point } from './types';
 
@@ -12,11 +11,8 @@ export class ConstantVolatility implements Equilibrium {
     return (this.alpha * x) / (1 + (this.alpha - 1) * x);
   }
 
-  /** x = y / (α − (α − 1)y), written as y / (y + α(1 − y)) so that nothing cancels. */
-  liquid({ light, heavy }: Mixture): Mixture {
-    const weighted = this.alpha * heavy;
-    const total = light + weighted;
-    return { light: light / total, heavy: weighted / total };
+  volatility(): number {
+    return this.alpha;
   }
 
   /**

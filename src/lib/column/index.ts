@@ -1,13 +1,12 @@
 export * from './balance';
 export * from './bounds';
 export * from './counts';
-export type * from './equilibrium';
+export * from './equilibrium';
 export * from './gilliland';
 export * from './leastReflux';
 export * from './lines';
 export * from './measuredCurve';
 export * from './minimumReflux';
-export * from './mixture';
 export * from './model';
 export * from './operatingLines';
 export { withoutDust } from './precision';

@@ -1,5 +1,4 @@
 import type { Equilibrium, LiftedPoint } from './equilibrium';
-import { type Mixture, mixtureOf } from './mixture';
 import { MonotoneCubic } from './monotoneCubic';
 import { findRoots } from './roots';
 import type { EquilibriumTable, Point } from './types';
@@ -27,8 +26,9 @@ export class MeasuredCurve implements Equilibrium {
     return this.cubic.at(x);
   }
 
-  liquid(vapour: Mixture): Mixture {
-    return mixtureOf(this.cubic.inverseAt(vapour.light));
+  volatility(y: number): number {
+    const x = this.cubic.inverseAt(y);
+    return (y * (1 - x)) / (x * (1 - y));
   }
 
   meetQLine(zF: number, q: number): LiftedPoint {

@@ -14,9 +14,9 @@ import { near } from '@test/support/near';
 
 import {
   boilingCurve,
+  liquidAt,
   MeasuredCurve,
   minimumStages,
-  mixtureOf,
   refluxForStages,
   solveColumn,
   stageCounts,
@@ -51,7 +51,7 @@ describe('a table', () => {
     const curve = new MeasuredCurve(ETHANOL_WATER);
     expect(ETHANOL_WATER.x.map((x) => curve.vapour(x))).toEqual(ETHANOL_WATER.y);
     forAll(fc.integer({ min: 1, max: 999_999 }), (n) => {
-      expect(curve.liquid(mixtureOf(curve.vapour(n / 1e6))).light).toEqual(near(n / 1e6));
+      expect(liquidAt(curve, curve.vapour(n / 1e6))).toEqual(near(n / 1e6));
     });
   });
 

@@ -1,7 +1,7 @@
 import { MAX_STAGES } from './bounds';
-import type { Equilibrium } from './equilibrium';
-import { type Mixture, mixtureOf } from './mixture';
+import { type Equilibrium, liquidAt } from './equilibrium';
 import type { OperatingLine, OperatingLines } from './operatingLines';
+import { gap } from './precision';
 import { findRoot } from './roots';
 import type { ColumnOptions, Stage, Staircase } from './types';
 
@@ -12,16 +12,9 @@ export interface Cascade {
   options: ColumnOptions;
 }
 
-function vapourOn(line: OperatingLine, x: number): number {
-  return line.y + line.slope * (x - line.x);
-}
-
 /** The vertical step: the vapour that rises past a falling liquid. */
-export function passingVapour(line: OperatingLine, liquid: Mixture): Mixture {
-  return {
-    light: vapourOn(line, liquid.light),
-    heavy: line.yHeavy + line.slope * (liquid.heavy - line.xHeavy),
-  };
+export function vapourOn(line: OperatingLine, x: number): number {
+  return line.y + line.slope * (x - line.x);
 }
 
 /** Exercises with round numbers land exactly on xInt or xB, so rounding must not decide a tie. */
@@ -43,52 +36,61 @@ export function trayVapour({ equilibrium, lines, options }: Cascade, x: number):
   return entering + (options.murphree ?? 1) * (equilibrium.vapour(x) - entering);
 }
 
-/** The inverse of `trayVapour`. A real tray's liquid is richer than the equilibrium one. */
-function trayLiquid(cascade: Cascade, y: number, xEquilibrium: number): number {
-  return findRoot((x) => trayVapour(cascade, x) - y, xEquilibrium, y);
-}
-
 /**
- * The horizontal step: the liquid that leaves stage n, given the vapour that leaves it. A partial
+ * A real tray's liquid, which is richer than the `ideal` one: the inverse of `trayVapour`. A partial
  * condenser and the reboiler reach equilibrium whatever the trays' efficiency, and a step is the
  * reboiler as soon as equilibrium takes it to xB.
  */
-export function stageLiquid(cascade: Cascade, n: number, vapour: Mixture): Mixture {
-  const { murphree = 1, condenser } = cascade.options;
-  let { light, heavy } = cascade.equilibrium.liquid(vapour);
-  if (murphree < 1 && !(n === 1 && condenser === 'partial') && !reaches(light, cascade.lines.xB)) {
-    light = trayLiquid(cascade, vapour.light, light);
-    heavy = 1 - light;
-  }
-  return { light, heavy };
+function realLiquid(cascade: Cascade, n: number, y: number, ideal: number): number {
+  const isCondenser = n === 1 && cascade.options.condenser === 'partial';
+  if (isCondenser || reaches(ideal, cascade.lines.xB)) return ideal;
+  return findRoot((x) => trayVapour(cascade, x) - y, ideal, y);
 }
 
-/** Steps down from y₁ = xD until x reaches xB. Null when that takes more than `cap` stages. */
+export function hasRealTrays({ murphree = 1 }: ColumnOptions): boolean {
+  return murphree < 1;
+}
+
+/** One horizontal step on its own: x of stage n, from its y. */
+export function stageLiquid(cascade: Cascade, n: number, y: number): number {
+  const ideal = liquidAt(cascade.equilibrium, y);
+  return hasRealTrays(cascade.options) ? realLiquid(cascade, n, y, ideal) : ideal;
+}
+
+/**
+ * Steps down from y₁ = xD until x reaches xB. Null when that takes more than `cap` stages. The heavy
+ * component's fractions are carried too, since near purity 1 − x has too few digits left.
+ */
 export function stepStages(cascade: Cascade, cap = MAX_STAGES): Staircase | null {
   const { xD, xInt, xB, rect, strip } = cascade.lines;
+  const isReal = hasRealTrays(cascade.options);
   const stages: Stage[] = [];
-  let { light: yIn, heavy: yHeavy } = mixtureOf(xD);
+  let yIn = xD;
+  let yHeavy = gap(1, xD);
   let xAbove = xD;
   let feedStage = 0;
 
   for (let n = 1; n <= cap; n++) {
-    const liquid = stageLiquid(cascade, n, { light: yIn, heavy: yHeavy });
-    const x = liquid.light;
+    const weighted = cascade.equilibrium.volatility(yIn) * yHeavy;
+    const ideal = yIn / (yIn + weighted);
+    const x = isReal ? realLiquid(cascade, n, yIn, ideal) : ideal;
+    const xHeavy = isReal ? 1 - x : weighted / (yIn + weighted);
+
     const isLast = reaches(x, xB);
     const isFeed = feedStage === 0 && (isLast || reaches(x, xInt));
     if (isFeed) feedStage = n;
     const section = feedStage === 0 ? 'rect' : 'strip';
-
     if (isLast) {
       const fraction = reaches(xB, x) ? 1 : (xAbove - xB) / (xAbove - x);
       stages.push({ n, section, yIn, x, yNext: null, isFeed, fraction });
       return { stages, totalStages: n - 1 + fraction, feedStage };
     }
 
-    const next = passingVapour(feedStage === 0 ? rect : strip, liquid);
-    stages.push({ n, section, yIn, x, yNext: next.light, isFeed, fraction: 1 });
-    yIn = next.light;
-    yHeavy = next.heavy;
+    const line = feedStage === 0 ? rect : strip;
+    const yNext = vapourOn(line, x);
+    stages.push({ n, section, yIn, x, yNext, isFeed, fraction: 1 });
+    yIn = yNext;
+    yHeavy = line.yHeavy + line.slope * (xHeavy - line.xHeavy);
     xAbove = x;
   }
   return null;

@@ -1,5 +1,12 @@
 import type { Calculation } from '../calculation';
-import { type Cascade, cascadeOf, type Result, type Spec, trayVapour } from '../column';
+import {
+  type Cascade,
+  cascadeOf,
+  hasRealTrays,
+  type Result,
+  type Spec,
+  trayVapour,
+} from '../column';
 import type { Diagram } from '../plot/layout';
 import { dots, line, type Mark } from '../plot/marks';
 import { composition, decimal, pointText } from '../text/format';
@@ -24,8 +31,7 @@ export function lineMarks({ zF, xD, xB }: Spec, { lines, limit }: Result, t: Tra
 
 /** The curve that Murphree trays step to, if they fall short of equilibrium. */
 export function trayCurveMarks(cascade: Cascade, t: Translate): Mark[] {
-  const { murphree = 1 } = cascade.options;
-  if (murphree === 1) return [];
+  if (!hasRealTrays(cascade.options)) return [];
   const { xB: from, xD: to } = cascade.lines;
   const y = (x: number) => trayVapour(cascade, x);
   return [{ shape: 'curve', pen: 'tray', name: t('chart.tray'), from, to, y }];

@@ -5,12 +5,11 @@ import {
   lineOf,
   MAX_STAGES,
   minimumReflux,
-  mixtureOf,
   type OperatingLines,
-  passingVapour,
   productSplit,
   reaches,
   stageLiquid,
+  vapourOn,
 } from '../column';
 import type { Tread } from '../diagram/steps';
 import { evaluate, parseExpression } from '../working/expression';
@@ -98,7 +97,7 @@ function retraceStages({ take, unless }: Retracing, cascade: Cascade, lastTyped:
   let total: number | undefined;
 
   for (let n = 1; n <= MAX_STAGES && (total === undefined || n <= lastTyped); n++) {
-    const liquid = stageLiquid(cascade, n, mixtureOf(y)).light;
+    const liquid = stageLiquid(cascade, n, y);
     const x = take(
       stageItem('x', n),
       unless('forwardEquilibrium', cascade.equilibrium.vapour(y), liquid)
@@ -106,10 +105,7 @@ function retraceStages({ take, unless }: Retracing, cascade: Cascade, lastTyped:
     const above = treads.at(-1)?.x ?? xD;
     if (reaches(x, xInt)) feedStage ??= n;
     if (reaches(x, xB)) total ??= n - 1 + (above - xB) / (above - x);
-    const yNext = take(
-      stageItem('y', n + 1),
-      passingVapour(feedStage ? strip : rect, mixtureOf(x)).light
-    );
+    const yNext = take(stageItem('y', n + 1), vapourOn(feedStage ? strip : rect, x));
     treads.push({ n, yIn: y, x, yNext });
     y = yNext;
   }

@@ -2,8 +2,9 @@ import {
   type ColumnOptions,
   equilibriumOf,
   fenskeStages,
+  hasRealTrays,
+  liquidAt,
   minimumStages,
-  mixtureOf,
   prepareColumn,
   reaches,
   refluxForStages,
@@ -24,8 +25,8 @@ type Condition = NonNullable<Relation['holds']>;
 const always: Condition = () => true;
 const hasAlpha: Condition = (_, { table }) => !table;
 const hasTable: Condition = (_, { table }) => !!table;
-const hasIdealTop: Condition = (_, { murphree = 1, condenser }) =>
-  murphree === 1 || condenser === 'partial';
+const hasIdealTop: Condition = (_, options) =>
+  !hasRealTrays(options) || options.condenser === 'partial';
 const both =
   (first: Condition, second: Condition = always): Condition =>
   (values, options) =>
@@ -42,8 +43,7 @@ function fromEngine(quantity: Quantity, inputs: Quantity[], more: Partial<Relati
 /** A liquid and a vapour in equilibrium, in each direction and for both kinds of curve. */
 function inEquilibrium(x: Quantity, y: Quantity, when: Condition = always): Relation[] {
   const engines = {
-    x: (known: Known, options: ColumnOptions) =>
-      equilibriumOf(known, options).liquid(mixtureOf(known[y])).light,
+    x: (known: Known, options: ColumnOptions) => liquidAt(equilibriumOf(known, options), known[y]),
     y: (known: Known, options: ColumnOptions) => equilibriumOf(known, options).vapour(known[x]),
   };
   const readOff = (wanted: 'x' | 'y'): Relation => {

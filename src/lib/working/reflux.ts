@@ -1,4 +1,4 @@
-import { type Column, gillilandEstimate, type Stage } from '../column';
+import { type Column, gillilandEstimate, hasRealTrays, type Stage } from '../column';
 import { governingPinch } from '../diagram/crossings';
 import { type BoundedColumn, highEndMessage, lowEndMessage } from '../reflux/limits';
 import { pointText } from '../text/format';
@@ -44,7 +44,7 @@ export function highLimitEntries(column: BoundedColumn): Entry[] {
     statement('reflux.total.steps', ...stepLines(totalReflux.stages)),
     ...lastStepEntries(separation, totalReflux),
   ];
-  if ((options.murphree ?? 1) < 1) return [...stepped, fewest, remark('reflux.total.realTrays')];
+  if (hasRealTrays(options)) return [...stepped, fewest, remark('reflux.total.realTrays')];
   if (options.table) return [...stepped, remark('reflux.total.noFenske')];
   return [...stepped, fewest, remark('reflux.total.whyDifferent')];
 }

@@ -1,5 +1,5 @@
 import type { Calculation } from '../calculation';
-import { type ColumnOptions, MAX_REFLUX, MAX_STAGES, stageCounts } from '../column';
+import { type ColumnOptions, hasRealTrays, MAX_REFLUX, MAX_STAGES, stageCounts } from '../column';
 import { decimal, refluxRatio } from '../text/format';
 import { listOf, type Message, message, type Translate } from '../text/message';
 
@@ -64,6 +64,6 @@ export function assumptionMessages(options: ColumnOptions): Message[] {
 }
 
 /** What the stepped count is of: Murphree steps are real trays, and all others are theoretical. */
-export function countName({ murphree = 1 }: ColumnOptions): Message {
-  return message(murphree < 1 ? 'result.stages.real' : 'result.stages.theoretical');
+export function countName(options: ColumnOptions): Message {
+  return message(hasRealTrays(options) ? 'result.stages.real' : 'result.stages.theoretical');
 }
