@@ -4,7 +4,7 @@ import { themedStyles } from '@/hooks/useTheme';
 import { type Colour, hardShadow, LIFT, MOTION_MS, OUTLINE, RADIUS, SPACE } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
-import { MotionView, useEasing } from './motion';
+import { Shifted } from './Shifted';
 import { Text } from './Text';
 import { scaled } from './typeface';
 
@@ -12,7 +12,9 @@ type Kind = 'main' | 'plain' | 'danger';
 
 const TONES: Record<Kind, Colour> = { main: 'onBright', plain: 'ink', danger: 'error' };
 
-export interface ButtonProps {
+const SUNK = { x: LIFT.button - 1, y: LIFT.button - 1 };
+
+interface ButtonProps {
   label: string;
   onPress: () => void;
   icon?: IconName;
@@ -26,18 +28,21 @@ export interface ButtonProps {
 /** Sinks into its shadow when pressed. */
 export function Button({ label, icon, kind = 'plain', grow, ...rest }: ButtonProps) {
   const styles = useStyles();
-  const easing = useEasing(MOTION_MS.press);
   const tone = rest.disabled ? 'soft' : TONES[kind];
   const look = rest.disabled ? styles.disabled : styles[kind];
   return (
     <Pressable role="button" {...rest} style={[styles.target, grow && styles.grow]}>
       {({ pressed }) => (
-        <MotionView style={[styles.face, look, easing, pressed ? styles.sunk : styles.raised]}>
+        <Shifted
+          {...(pressed && SUNK)}
+          ms={MOTION_MS.press}
+          style={[styles.face, look, pressed && styles.sunk]}
+        >
           {icon && <Icon name={icon} tone={tone} size={18} />}
           <Text variant="strong" tone={tone} style={styles.label}>
             {label}
           </Text>
-        </MotionView>
+        </Shifted>
       )}
     </Pressable>
   );
@@ -63,6 +68,5 @@ const useStyles = themedStyles((palette) => ({
   plain: { backgroundColor: palette.card },
   danger: { backgroundColor: palette.errorFill, borderColor: palette.error },
   disabled: { backgroundColor: palette.well, borderColor: palette.rule, boxShadow: 'none' },
-  raised: { transform: [{ translateX: 0 }, { translateY: 0 }] },
-  sunk: { transform: [{ translateX: 2 }, { translateY: 2 }], ...hardShadow(1, palette.shadow) },
+  sunk: hardShadow(1, palette.shadow),
 }));

@@ -10,7 +10,7 @@ import { MOTION_MS, OUTLINE, RADIUS, SPACE } from '@/theme';
 
 import { Row, Stack } from './Flex';
 import { IconButton } from './IconButton';
-import { MotionView, useEasing } from './motion';
+import { Shifted } from './Shifted';
 import { Heading } from './Text';
 import { ToastView } from './ToastView';
 
@@ -29,15 +29,10 @@ export function Sheet({ title, onClose, children, pinned, footer }: SheetProps) 
   const t = useTranslate();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const easing = useEasing(MOTION_MS.enter);
   const [isShown, setShown] = useState(false);
   useEffect(() => countOpenSheet(), []);
 
-  const place = {
-    marginTop: insets.top + SPACE.vast,
-    paddingBottom: insets.bottom,
-    transform: [{ translateY: isShown ? 0 : RISE }],
-  };
+  const place = { marginTop: insets.top + SPACE.vast, paddingBottom: insets.bottom };
   return (
     <Modal
       transparent
@@ -49,7 +44,11 @@ export function Sheet({ title, onClose, children, pinned, footer }: SheetProps) 
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <MotionView style={[styles.panel, !!pinned && styles.tall, easing, place]}>
+        <Shifted
+          y={isShown ? 0 : RISE}
+          ms={MOTION_MS.enter}
+          style={[styles.panel, !!pinned && styles.tall, place]}
+        >
           <Row style={styles.header}>
             <Heading>{title}</Heading>
             <IconButton icon="x" label={t('common.close')} onPress={onClose} testID="close" />
@@ -61,7 +60,7 @@ export function Sheet({ title, onClose, children, pinned, footer }: SheetProps) 
             </Stack>
           </ScrollView>
           {footer && <Stack style={styles.section}>{footer}</Stack>}
-        </MotionView>
+        </Shifted>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       </KeyboardAvoidingView>
       <ToastView inSheet />

@@ -6,7 +6,7 @@ import { themedStyles } from '@/hooks/useTheme';
 import { MOTION_MS, RADIUS, SPACE } from '@/theme';
 
 import { Icon } from './Icon';
-import { MotionView, useEasing } from './motion';
+import { Shifted } from './Shifted';
 
 const SWIPE = { start: 12, enough: 56, most: 120 };
 
@@ -20,7 +20,6 @@ interface Props {
 export function SwipeToDelete({ onSwipe, children }: Props) {
   const styles = useStyles();
   const [shift, setShift] = useState<number | null>(null);
-  const easing = useEasing(shift === null ? MOTION_MS.enter : 0);
 
   const pan = Gesture.Pan()
     .runOnJS(true)
@@ -41,9 +40,9 @@ export function SwipeToDelete({ onSwipe, children }: Props) {
             <Icon name="trash-2" tone="error" size={24} />
           </View>
         )}
-        <MotionView style={[easing, { transform: [{ translateX: shift ?? 0 }] }]}>
+        <Shifted x={shift ?? 0} ms={shift === null ? MOTION_MS.enter : 0}>
           {children(shift !== null)}
-        </MotionView>
+        </Shifted>
       </View>
     </GestureDetector>
   );

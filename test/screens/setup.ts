@@ -6,7 +6,6 @@ jest.mock('expo-file-system', () => jest.requireActual('../standIns/files'));
 jest.mock('expo-sharing', () => jest.requireActual('../standIns/files'));
 jest.mock('expo-document-picker', () => jest.requireActual('../standIns/files'));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
-jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('expo-haptics', () => {
   const felt = jest.fn(async () => {});
@@ -17,8 +16,5 @@ jest.mock('expo-haptics', () => {
     performAndroidHapticsAsync: felt,
   };
 });
-// Expo Router's test helpers put this mock in Reanimated's place, and it lacks the one hook.
-jest.mock('react-native-reanimated/mock', () => ({
-  ...jest.requireActual('react-native-reanimated/mock'),
-  useReducedMotion: () => false,
-}));
+// Reanimated is an empty module in the app's bundles. Expo Router's test helpers load its mock.
+jest.mock('react-native-reanimated/mock', () => ({}));

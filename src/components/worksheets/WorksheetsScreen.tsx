@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -21,6 +21,12 @@ export function WorksheetsScreen() {
   const { records, isNewer } = useWorksheets();
   const { isNews } = useUnreadable();
   const [isBackingUp, setBackingUp] = useState(false);
+  // A worksheet opened from elsewhere has this screen under it, which is built once it shows.
+  const isFocused = useIsFocused();
+  const [hasShown, setShown] = useState(false);
+  if (isFocused && !hasShown) setShown(true);
+  if (!hasShown) return null;
+
   const backup = (
     <Chip
       icon="archive"

@@ -141,6 +141,9 @@ export class Derivation {
   }
 
   private deduceFromSeveral(): boolean {
+    for (const relation of this.open) {
+      if (membersOf(relation).every((member) => member in this.values)) this.open.delete(relation);
+    }
     const usable = [...this.open].filter((relation) => relation.formula && this.isUsable(relation));
     return solveTogether(usable, this.values).some((solved) =>
       this.carryOut(deductionFrom(solved, this.values))
