@@ -6,6 +6,7 @@ import {
   type Assumption,
   type AssumptionName,
   holds,
+  membersOf,
   type Relation,
   soleUnknown,
 } from './relation';
