@@ -1,10 +1,16 @@
 import * as fc from 'fast-check';
 
+import backup1 from '@test/fixtures/backup-1.json';
+import storage1 from '@test/fixtures/storage-1.json';
 import { storage, stored } from '@test/standIns/storage';
 import { anySpec, BENZENE_TOLUENE, forAll, TEXTBOOK } from '@test/support/columns';
 import { english } from '@test/support/english';
+import { near } from '@test/support/near';
 
+import { TRANSLATORS } from '@/i18n';
 import { calculate } from '@/lib/calculation';
+import { readProblem } from '@/lib/problem/reading';
+import { summaryText } from '@/lib/report/summary';
 import { thaw } from '@/lib/worksheet/freezing';
 
 const files = { sendFile: jest.fn(), pickFile: jest.fn() };
@@ -164,6 +170,43 @@ test('two tabs that save in turn keep each other’s worksheets and revision num
   two.save('b', parent);
   one.save('c', parent);
   expect(stored('worksheets').map(({ id, revision }) => id + revision)).toEqual(['a1', 'b2', 'c3']);
+});
+
+describe('what the app wrote in format 1', () => {
+  const expectWhole = (app) => {
+    const summaries = app.worksheets
+      .read()
+      .map((saved) => summaryText({ calculation: thaw(saved), saved }, TRANSLATORS.en));
+    expect(summaries).toEqual(
+      [
+        / r1\n[^]*9\.3100/,
+        / r2\n[^]*10\.2668/,
+        /苯–甲苯 r1[^]*10\.8472[^]*F = 174\.7492 kmol\/h/,
+        /13\.9604[^]*T\/°C[^]*“Benzene”.*Murphree.*partial/,
+        /Insufficient/,
+      ].map(expect.stringMatching)
+    );
+    expect(app.keptTables.read()).toMatchObject([{ table: { name: 'Benzene', tUnit: '°C' } }]);
+    expect(app.unreadableData()).toEqual([]);
+  };
+
+  test('opens whole from storage', () => {
+    storage.items = new Map(Object.entries(storage1));
+    const app = launch();
+    expectWhole(app);
+    expect(app.useDraft.getState()).toMatchObject({
+      fields: { R: '3' },
+      revising: { title: '苯–甲苯' },
+    });
+    const { givens, values } = app.useDraft.getState().problem;
+    expect(readProblem(givens, {}).values).toMatchObject(near(values));
+  });
+
+  test('opens whole from a backup', async () => {
+    const app = launch();
+    await app.restore(JSON.stringify(backup1));
+    expectWhole(app);
+  });
 });
 
 describe('a restore', () => {

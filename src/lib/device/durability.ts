@@ -10,6 +10,8 @@ export function askToKeepStorage(): void {
 
 /** Calls back when another browser tab writes to storage. Returns the way to stop. */
 export function watchOtherWriters(onWrite: () => void): () => void {
-  window.addEventListener('storage', onWrite);
-  return () => window.removeEventListener('storage', onWrite);
+  // A listener of its own, since two screens can watch with the same callback.
+  const listener = () => onWrite();
+  window.addEventListener('storage', listener);
+  return () => window.removeEventListener('storage', listener);
 }
