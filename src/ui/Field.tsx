@@ -1,5 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
-import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  type StyleProp,
+  TextInput,
+  type TextInputProps,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
 import { themedStyles, usePalette } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -10,7 +17,10 @@ import { hardShadow, LIFT, OUTLINE, RADIUS, SPACE, TOUCH } from '@/theme';
 import { Tappable } from './Tappable';
 import { Text, TYPE_STYLES } from './Text';
 
-export interface FieldProps extends Omit<TextInputProps, 'style'> {
+/** Android raises no keypad for a field in a sheet whose window is not yet in front. */
+const FOCUS_DELAY_MS = Platform.OS === 'web' ? 0 : 100;
+
+interface FieldProps extends Omit<TextInputProps, 'style'> {
   /** Gives the test id, and ties the field to the `FieldError` of the same name. */
   name: string;
   label: string;
@@ -41,7 +51,9 @@ export function Field(props: FieldProps) {
   const inputRef = useRef<TextInput>(null);
   // A moment late, so that a sheet which is opening or closing has finished moving the focus.
   useEffect(() => {
-    const timer = autoFocus ? setTimeout(() => inputRef.current?.focus()) : undefined;
+    const timer = autoFocus
+      ? setTimeout(() => inputRef.current?.focus(), FOCUS_DELAY_MS)
+      : undefined;
     return () => clearTimeout(timer);
   }, [autoFocus]);
   const spoken = plain(symbol ? `${symbol} ${label}` : label);
@@ -62,6 +74,8 @@ export function Field(props: FieldProps) {
           aria-invalid={invalid}
           aria-describedby={invalid ? `error-${name}` : undefined}
           inputMode={takes === 'text' ? 'text' : 'decimal'}
+          // An iPhone's decimal pad has no key to close it unless it is given this label.
+          inputAccessoryViewButtonLabel={t('common.done')}
           autoComplete="off"
           autoCorrect={false}
           placeholderTextColor={palette.soft}

@@ -1,4 +1,3 @@
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { Message } from '@/lib/text/message';
 
@@ -7,7 +6,6 @@ import { Notice } from './Notice';
 export function FieldError({ name, error }: { name: string; error?: Message | null }) {
   const t = useTranslate();
   const text = error ? t(error) : null;
-  useAnnouncement(text);
   if (!text) return null;
   return (
     <Notice kind="error" role="alert" id={`error-${name}`} testID={`error-${name}`} text={text} />

@@ -1,3 +1,4 @@
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { themedStyles } from '@/hooks/useTheme';
 import { RADIUS, SPACE } from '@/theme';
 
@@ -18,6 +19,7 @@ interface Props extends FlexProps {
 /** A line of explanation on a tinted ground, with any controls under it. */
 export function Notice({ text, kind = 'note', icon, children, style, ...rest }: Props) {
   const styles = useStyles();
+  useAnnouncement(rest.role === 'alert' || rest.role === 'status' ? text : null);
   const tone = kind === 'error' ? 'error' : 'ink';
   return (
     <Stack {...rest} style={[styles.notice, styles[kind], style]}>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsWide } from '@/hooks/useIsWide';
 import { themedStyles } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
 import { SPACE } from '@/theme';
@@ -23,13 +24,17 @@ interface Props {
 export function Screen({ title, children, onBack, tools, testID }: Props) {
   const t = useTranslate();
   const styles = useStyles();
-  const { top, right } = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
+  const hasRail = useIsWide();
   return (
     <KeyboardAvoidingView
       role="main"
       testID={testID}
       behavior="padding"
-      style={[styles.screen, { paddingTop: top, paddingRight: right }]}
+      style={[
+        styles.screen,
+        { paddingTop: top, paddingLeft: hasRail ? 0 : left, paddingRight: right },
+      ]}
     >
       <Row gap="none" style={[styles.header, onBack && styles.headerWithBack]}>
         {onBack && (

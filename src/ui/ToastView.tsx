@@ -47,6 +47,7 @@ export function ToastView({ inSheet = false }: { inSheet?: boolean }) {
 const useStyles = themedStyles((palette) => ({
   region: {
     position: 'absolute',
+    zIndex: 2,
     left: SPACE.base,
     right: SPACE.base,
     alignItems: 'center',

@@ -1,4 +1,3 @@
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTranslate } from '@/hooks/useTranslate';
 import { type Marking, outcomeMessages } from '@/lib/marking';
 import { sentences } from '@/lib/text/message';
@@ -8,7 +7,6 @@ export function Outcome({ marking }: { marking: Marking }) {
   const t = useTranslate();
   const { firstWrong } = marking;
   const text = sentences(outcomeMessages(marking), t);
-  useAnnouncement(firstWrong ? text : null);
   return (
     <Notice
       role="status"

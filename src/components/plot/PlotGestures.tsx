@@ -10,9 +10,11 @@ import { isWhole, moveView, type Viewport } from '@/lib/plot/viewport';
 /** How far a finger may slip and still be a tap. */
 const TAP_SLOP = 8;
 
+type Holder = 'wheel' | 'pan' | 'pinch';
+
 /** A hold on the chart. It acts on the view as it stood when the hold began, so nothing drifts. */
 class Grip {
-  private start: { frame: Frame; pixel: Point } | null = null;
+  private start: { by: Holder; frame: Frame; pixel: Point } | null = null;
 
   constructor(private frame: Frame) {}
 
@@ -20,12 +22,13 @@ class Grip {
     this.frame = frame;
   }
 
-  take(pixel: Point): void {
-    this.start = { frame: this.frame, pixel };
+  take(by: Holder, pixel: Point): void {
+    this.start = { by, frame: this.frame, pixel };
   }
 
-  moved(to: Point, scale = 1): Viewport | null {
-    if (!this.start) return null;
+  /** Null once another gesture has taken over, as a pinch does from a pan. */
+  moved(by: Holder, to: Point, scale = 1): Viewport | null {
+    if (this.start?.by !== by) return null;
     const { frame, pixel } = this.start;
     return moveView(frame.view, scale, toData(frame, pixel), toData(frame, to));
   }
@@ -47,15 +50,15 @@ export function PlotGestures({ frame, children, onTap, onView, testID }: Props) 
   // One finger scrolls the page until the chart is zoomed in.
   const canPan = !!onView && !isWhole(frame.view);
 
-  const move = (to: Point, scale?: number) => {
-    const view = grip.moved(to, scale);
+  const move = (by: Holder, to: Point, scale?: number) => {
+    const view = grip.moved(by, to, scale);
     if (view) onView?.(view);
   };
 
   useWheelZoom(surface, (scale, at) => {
     if (!onView || (scale <= 1 && !canPan)) return false;
-    grip.take(at);
-    move(at, scale);
+    grip.take('wheel', at);
+    move('wheel', at, scale);
     return true;
   });
 
@@ -69,16 +72,16 @@ export function PlotGestures({ frame, children, onTap, onView, testID }: Props) 
     .enabled(canPan)
     .maxPointers(1)
     .minDistance(TAP_SLOP)
-    .onBegin((at) => grip.take(at))
-    .onUpdate((at) => move(at));
+    .onBegin((at) => grip.take('pan', at))
+    .onUpdate((at) => move('pan', at));
   const pinch = Gesture.Pinch()
     .runOnJS(true)
     .enabled(!!onView)
     .withTestId(`${testID}-pinch`)
-    .onStart(({ focalX: x, focalY: y }) => grip.take({ x, y }))
+    .onStart(({ focalX: x, focalY: y }) => grip.take('pinch', { x, y }))
     .onUpdate(({ focalX: x, focalY: y, scale, numberOfPointers }) => {
       // The focus jumps to the finger that is left when the other lifts.
-      if (numberOfPointers > 1) move({ x, y }, scale);
+      if (numberOfPointers > 1) move('pinch', { x, y }, scale);
     });
 
   return (

@@ -16,6 +16,7 @@ import { type Colour, hardShadow, LIFT, SPACE, type Variant } from '@/theme';
 import { Card } from '@/ui/Card';
 import { Row } from '@/ui/Flex';
 import { Icon } from '@/ui/Icon';
+import { LiveText } from '@/ui/LiveText';
 import { Text } from '@/ui/Text';
 
 import { ModelNote } from './ModelNote';
@@ -64,9 +65,9 @@ export function AnswerStrip({ calculation }: { calculation: Calculation }) {
       <Row wrap gap="hair" testID="status" style={styles.spread}>
         <Row gap="hair" style={styles.status}>
           <Icon name={icon} tone={tone} size={18} />
-          <Text variant="strong" tone={tone} aria-live="polite">
+          <LiveText variant="strong" tone={tone}>
             {t(`status.${status}`)}
-          </Text>
+          </LiveText>
         </Row>
         <Text variant="number" tone={tone}>
           {t(ratioMessage(result.ratio))}

@@ -6,6 +6,7 @@ import { composition } from '@/lib/text/format';
 import { Row } from '@/ui/Flex';
 import { Icon } from '@/ui/Icon';
 import { Tappable } from '@/ui/Tappable';
+import { LiveText } from '@/ui/LiveText';
 import { Text } from '@/ui/Text';
 
 import type { SelectionProps } from './selection';
@@ -31,9 +32,9 @@ export function ChartCaption({ calculation, selected, onShowEvidence }: Props) {
   const { n, yIn, x } = stage;
   return (
     <Tappable testID="show-evidence" onPress={onShowEvidence} style={styles.caption}>
-      <Text variant="number" aria-live="polite">
+      <LiveText variant="number">
         {t('chart.readout', { n, y: composition(yIn), x: composition(x) })}
-      </Text>
+      </LiveText>
       <Row gap="hair">
         <Text variant="label" tone="soft">
           {t('chart.showEvidence', { n })}

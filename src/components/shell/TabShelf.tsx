@@ -66,7 +66,13 @@ export function TabShelf({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View style={isGuarded && styles.guarded}>
       <FooterNote />
-      <View role="navigation" style={[styles.shelf, { paddingBottom: insets.bottom }]}>
+      <View
+        role="navigation"
+        style={[
+          styles.shelf,
+          { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
+        ]}
+      >
         {tabs}
       </View>
     </View>

@@ -10,6 +10,7 @@ import { SPACE } from '@/theme';
 import { Chip } from '@/ui/Chip';
 import { Field } from '@/ui/Field';
 import { Row, Stack } from '@/ui/Flex';
+import { LiveText } from '@/ui/LiveText';
 import { Text } from '@/ui/Text';
 import { scaled } from '@/ui/typeface';
 
@@ -59,11 +60,11 @@ export function SpecFields({ reading: { errors, values } }: { reading: SpecReadi
         <Text variant="caption" tone="soft">
           {t('workbench.basis')}
         </Text>
-        <Text variant="caption" tone="q" testID="feed-state" aria-live="polite">
+        <LiveText variant="caption" tone="q" testID="feed-state">
           {values.q === undefined
             ? ''
             : t('common.labelled', { label: 'q', text: t(`feedState.${feedStateOf(values.q)}`) })}
-        </Text>
+        </LiveText>
       </Row>
     </Stack>
   );

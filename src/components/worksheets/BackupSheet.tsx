@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { Reading } from '@/lib/input/number';
 import { type Message, sentences } from '@/lib/text/message';
@@ -15,7 +14,6 @@ export function BackupSheet({ onClose }: { onClose: () => void }) {
   const t = useTranslate();
   const [outcome, setOutcome] = useState<Reading<Message[]> | null>(null);
   const report = outcome?.value ? sentences(outcome.value, t) : null;
-  useAnnouncement(report);
   return (
     <Sheet title={t('worksheets.backup.title')} onClose={onClose}>
       <Text variant="small" tone="soft">

@@ -8,6 +8,7 @@ export const app = {
     close: 'Close',
     clear: 'Clear',
     delete: 'Delete',
+    done: 'Done',
     save: 'Save',
     copyFailed: 'Could not copy. Allow clipboard access and try again.',
     labelled: '%{label}: %{text}',

@@ -10,6 +10,7 @@ export const app: typeof english = {
     close: '关闭',
     clear: '清空',
     delete: '删除',
+    done: '完成',
     save: '保存',
     copyFailed: '复制失败。请允许访问剪贴板后重试。',
     labelled: '%{label}：%{text}',

@@ -60,10 +60,10 @@ test('no cell is a formula, and a negative number stays a number', () => {
 });
 
 test('a file name keeps the words that it safely can', () => {
-  expect(['=1+1', '<b>x</b>', '../a'].map((words) => fileName(words, '.png'))).toEqual([
+  expect(['=1+1', '<b>x</b>', '../[a]'].map((words) => fileName(words, '.png'))).toEqual([
     'traystep-=1+1.png',
     'traystep-_b_x__b_.png',
-    'traystep-.._a.png',
+    'traystep-..__a_.png',
   ]);
   expect(Buffer.byteLength(fileName('🧪'.repeat(60), '-r1000.png'))).toBeLessThan(255);
 });

@@ -29,6 +29,8 @@ export interface TextLine {
   row: number;
   text: string;
   numbers: NumberCell[];
+  /** For each cell, whether it is a number. */
+  pattern: boolean[];
   /** The words before the first number. */
   label: string;
   hasWords: boolean;
@@ -57,7 +59,8 @@ function numberIn(cell: string): NumberCell | null {
   return value === null || !Number.isFinite(value) ? null : { value, hasPercentSign: !!sign };
 }
 
-const MEANT_AS_NUMBER = /^\d|\d[.,]|[.,]\d/;
+/** A mistyped number, or what a spreadsheet leaves in place of one. */
+const MEANT_AS_NUMBER = /^\d|\d[.,]|[.,]\d|^(nan|n\/a|null|-?inf(inity)?|#[a-z\d/]+[!?a]|\?+)$/i;
 
 function lineFrom(row: number, text: string, cells: string[]): TextLine {
   const read = cells.map(numberIn);
@@ -68,6 +71,7 @@ function lineFrom(row: number, text: string, cells: string[]): TextLine {
     row,
     text,
     numbers: read.filter((number) => number !== null),
+    pattern: read.map(Boolean),
     label: cells.slice(0, first < 0 ? undefined : first).join(' '),
     hasWords: words.length > 0,
     broken: others.find((cell) => !words.includes(cell)),
@@ -91,9 +95,22 @@ export function linesOf(rows: readonly string[]): TextLine[] {
   });
 }
 
-/** A header's cells, if it can be split into `count` of them. */
-export function headerCells(text: string, count: number): string[] | undefined {
-  return [...SEPARATORS, /\s{2,}/, /,?\s+(?=[xyt](?![a-z]))/i]
-    .map((separator) => split(text, separator))
-    .find((cells) => cells.length === count && cells.some(roleOf));
+function headerSplits(text: string): string[][] {
+  return [...SEPARATORS, /\s{2,}/, /,?\s+(?=[xyt](?![a-z]))/i].map((separator) =>
+    split(text, separator)
+  );
+}
+
+/** Whether a line is a header that names both x and y. */
+export function namesBoth(text: string): boolean {
+  return headerSplits(text).some((cells) =>
+    ['x', 'y'].every((role) => cells.some((cell) => roleOf(cell) === role))
+  );
+}
+
+/** The label that a header line gives each number of a line below it, if the two line up. */
+export function labelsOver(header: string, { pattern, numbers }: TextLine): string[] | undefined {
+  return headerSplits(header)
+    .map((cells) => (cells.length === pattern.length ? cells.filter((_, i) => pattern[i]) : cells))
+    .find((cells) => cells.length === numbers.length && cells.some(roleOf));
 }

@@ -1,7 +1,7 @@
 import type { MessageKey } from '@/i18n';
 
 import { type Message, message, type MessageValues } from '../../text/message';
-import { headerCells, type NumberCell, roleOf, type TextLine } from './cells';
+import { labelsOver, namesBoth, type NumberCell, roleOf, type TextLine } from './cells';
 
 /** Why a table cannot be read. It is thrown inside this folder, and never leaves it. */
 export class Refusal extends Error {
@@ -71,8 +71,14 @@ function dataLines(lines: readonly TextLine[]): TextLine[] {
   const numeric = lines.filter(({ numbers }) => numbers.length > 0);
   const shapeOf = ({ label, numbers }: TextLine) => `${label !== ''} ${numbers.length}`;
   const usual = commonest(numeric.map(shapeOf));
-  const isData = (line: TextLine) =>
-    line.numbers.length > 0 && (!line.hasWords || line.label === '' || shapeOf(line) === usual);
+  const header = lines.find(({ numbers, text }) => numbers.length === 0 && namesBoth(text));
+  // A line that starts with a word could be a title or a note, unless it is right under the header.
+  const isData = (line: TextLine, i: number) =>
+    line.numbers.length > 0 &&
+    (line.label === '' ||
+      !line.hasWords ||
+      shapeOf(line) === usual ||
+      (i > 0 && lines[i - 1] === header));
   const body = lines.slice(lines.findIndex(isData), lines.findLastIndex(isData) + 1);
   return body.filter(({ numbers, broken }) => numbers.length > 0 || broken);
 }
@@ -98,7 +104,7 @@ export function layoutsOf(lines: readonly TextLine[]): Layout[] {
     });
 
   const above = lines.filter(({ row }) => row < data[0]!.row);
-  const headers = above.map(({ text }) => headerCells(text, usual)).filter((cells) => !!cells);
+  const headers = above.map(({ text }) => labelsOver(text, data[0]!)).filter((cells) => !!cells);
   const columns = Array.from({ length: usual }, (_, i) => ({
     label: headers.map((cells) => cells[i]).join(' '),
     cells: data.map(({ numbers }) => numbers[i]!),

@@ -68,6 +68,7 @@ test.each([
 
 test.each([
   [`T (°C)\tx\ty\n${columns('\t', t, x, y)}`, '°C'],
+  [`Run,x,y,T/K\n${columns(',', [...'abcdefg'], x, y, t)}`, 'K'],
   [`x_A y_A T/K\n${columns(' ', x, y, t)}`, 'K'],
   [rows(' ', ['温度/℃', ...t], ['x', ...x], ['y', ...y]), '°C'],
   [`t\tvapour pressure\tx\ty\n${columns('\t', t, t, x, y)}`, undefined],
@@ -80,7 +81,9 @@ test.each([
   ['x y\n0.1 0.3\n0.2 0.25\n0.5 0.7', /^Row 3: y falls.*Row 2/],
   ['0.1 0.3\n0.1 0.35\n0.5 0.7', /^Row 2: x = 0.1 also/],
   ['0.1 0.3\n0.2\n0.5 0.7', /^Row 2 has 1 /],
-  ['0.1 0.3\n0.2 0.4\n0.5 0.7\n0.8 n/a', /^Row 4 has 1 /],
+  ['0.1 0.3\n0.2 0.4\n0.5 0.7\n0.8 n/a', /^Row 4: “n\/a”/],
+  ['#DIV/0!\t0.3\n0.2\t0.4\n0.5\t0.7\n0.8\t0.9', /^Row 1: “#DIV/],
+  ['x,y\nabout 0,0\n0.2,0.4\n0.5,0.7\n0.8,0.9', /^Row 2 has 1 /],
   ['O.1 0.3\n0.2 0.4\n0.5 0.7\n0.8 0.9', /^Row 1: “O.1”/],
   ['0.1 0.3\n0.2 0.4\n0.5 0.7\n0.8 90', /^Row 4: .* outside/],
   ['0 0.1\n0.2 0.4\n0.5 0.7', /^Row 1: .*pure/],
