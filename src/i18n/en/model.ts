@@ -62,6 +62,7 @@ export const model = {
       '%{place}: y falls to %{y} at x = %{x}, from %{otherY} at x = %{otherX} (%{other}). y must rise with x.',
     notVolatile:
       'y is nowhere above x. Give the fractions of the light component, or swap the two labels.',
+    byMass: 'The header says that these are mass fractions. Convert them to mole fractions first.',
     tooFew: 'A table needs at least %{min} points.',
     tooMany: '%{place} is past the limit of %{max} points. Thin the table out.',
     tooLong: '%{place} is far past the limit of %{max} points. Paste only the table.',

@@ -61,6 +61,7 @@ export const model: typeof english = {
     notRising:
       '%{place}：x = %{x} 时 y = %{y}，小于 x = %{otherX} 时的 %{otherY}（%{other}）。y 须随 x 增大。',
     notVolatile: '没有一个点的 y 大于 x。请使用易挥发组分的组成，或对调 x、y。',
+    byMass: '表头标的是质量分数，请先换算为摩尔分数。',
     tooFew: '至少需要 %{min} 个点。',
     tooMany: '%{place}已超出 %{max} 个点的上限，请精简数据。',
     tooLong: '到%{place}已远超 %{max} 个点的上限，请只粘贴数据表。',

@@ -4,7 +4,7 @@ export type Role = 'x' | 'y' | 't';
 
 const letter = (name: string) => new RegExp(`(?<![a-z])${name}[a-z]?(?![a-z])`);
 
-/** A symbol outranks a word, since "x in the vapour's liquid" is x. */
+/** A symbol outranks a word, and a title or a pressure names no variable. */
 const ROLE_PATTERNS: [Role | null, RegExp][] = [
   [null, /x\W{0,3}y(?![a-z])|y\W{0,3}x(?![a-z])|press|kpa|mmhg|压/],
   ['x', letter('x')],
@@ -15,7 +15,8 @@ const ROLE_PATTERNS: [Role | null, RegExp][] = [
 ];
 
 export function roleOf(label: string): Role | null {
-  const text = label.toLowerCase();
+  // A capital after the symbol starts its subscript, as in xEtOH.
+  const text = label.replace(/\b([xy])(?=[A-Z])/g, '$1 ').toLowerCase();
   return ROLE_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? null;
 }
 
@@ -47,6 +48,7 @@ function split(text: string, separator: RegExp): string[] {
   return text
     .replace(QUOTED, (_, inside: string) => inside.replaceAll(',', KEPT_COMMA))
     .split(separator)
+    .flatMap((cell) => cell.split(/[:=]/))
     .map((cell) => cell.replaceAll(KEPT_COMMA, ',').trim())
     .filter(Boolean);
 }

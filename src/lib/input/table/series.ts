@@ -33,10 +33,29 @@ function refuseBroken(lines: readonly TextLine[]): void {
     throw new Refusal('model.table.notNumber', { place: rowPlace(line), cell: line.broken });
 }
 
-/** Rows that start with x, y and T. A book may break such a table into several blocks. */
+/** Joins each line of bare numbers to the labelled line that it carries on from. */
+function unwrapped(lines: readonly TextLine[]): TextLine[] {
+  const whole: TextLine[] = [];
+  for (const line of lines) {
+    const last = whole.at(-1);
+    if (line.hasWords || !last?.numbers.length) whole.push({ ...line });
+    else
+      Object.assign(last, {
+        numbers: [...last.numbers, ...line.numbers],
+        broken: last.broken ?? line.broken,
+      });
+  }
+  return whole;
+}
+
+/** Rows that start with x, y and T. A book may wrap them, or break the table into blocks. */
 function labelledRows(lines: readonly TextLine[]): Layout | null {
+  // A title can name a phase and hold a number too.
+  const rows = unwrapped(
+    lines.filter(({ numbers, pattern }) => numbers.length !== 1 || pattern.length <= 2)
+  );
   const rowsOf = (role: string) =>
-    lines.filter(({ label, numbers }) => roleOf(label) === role && numbers.length > 0);
+    rows.filter(({ label, numbers }) => roleOf(label) === role && numbers.length > 0);
   const [x, y] = [rowsOf('x'), rowsOf('y')];
   if (x.length === 0 || y.length === 0) return null;
   const temperatures = rowsOf('t').filter(({ numbers }, i) => i > 0 || numbers.length > 1);
@@ -79,8 +98,29 @@ function dataLines(lines: readonly TextLine[]): TextLine[] {
       !line.hasWords ||
       shapeOf(line) === usual ||
       (i > 0 && lines[i - 1] === header));
-  const body = lines.slice(lines.findIndex(isData), lines.findLastIndex(isData) + 1);
+  const first = lines.findIndex(isData);
+  const isAsLong = ({ numbers }: TextLine) => numbers.length === lines[first]?.numbers.length;
+  const body = lines.slice(
+    first,
+    lines.findLastIndex((line, i) => isData(line, i) || isAsLong(line)) + 1
+  );
   return body.filter(({ numbers, broken }) => numbers.length > 0 || broken);
+}
+
+/** A book sets a long table as blocks side by side, under the same header repeated. */
+function stacked({ series, places }: Layout): Layout {
+  const width = series.findIndex(
+    ({ label }, i) => i > 0 && label !== '' && label === series[0]?.label
+  );
+  const repeats = series.every(({ label }, i) => label === series[i % width]?.label);
+  if (width < 2 || series.length % width !== 0 || !repeats) return { series, places };
+  const blocksOf = (column: number) => series.filter((_, i) => i % width === column);
+  return {
+    series: series
+      .slice(0, width)
+      .map(({ label }, i) => ({ label, cells: blocksOf(i).flatMap(({ cells }) => cells) })),
+    places: blocksOf(0).flatMap(() => places),
+  };
 }
 
 /** A table of rows has one for each of x, y and T at the most. */
@@ -109,7 +149,7 @@ export function layoutsOf(lines: readonly TextLine[]): Layout[] {
     label: headers.map((cells) => cells[i]).join(' '),
     cells: data.map(({ numbers }) => numbers[i]!),
   }));
-  const byColumn = { series: columns, places: data.map(rowPlace) };
+  const byColumn = stacked({ series: columns, places: data.map(rowPlace) });
   if (headers.length > 0 || data.length > MOST_ROWS || usual < MOST_ROWS) return [byColumn];
 
   const rows = data.map(({ label, numbers }) => ({ label, cells: numbers }));

@@ -48,6 +48,31 @@ test.each([
       y
     ),
   ],
+  [
+    'blocks side by side',
+    `x y x y\n${columns(' ', x.slice(0, 4), y.slice(0, 4), x.slice(3), y.slice(3))}`,
+  ],
+  [
+    'both components',
+    `xw xEtOH yw yEtOH\n${columns(
+      ' ',
+      x.map((v) => 1 - v),
+      x,
+      y.map((v) => 1 - v),
+      y
+    )}`,
+  ],
+  [
+    'mass fractions beside it',
+    `液相质量分数 液相摩尔分数 气相质量分数 气相摩尔分数\n${columns(' ', y, x, x, y)}`,
+  ],
+  ['a word before its last row', plain.replace(/1\t1$/, 'pure\t1\t1')],
+  ['labels with colons', `x：${x.join(' ')}\ny：${y.join(' ')}`],
+  ['lists', `x=[${x.join(', ')}]\ny=[${y}]`],
+  [
+    'wrapped rows under a title',
+    `Vapor-liquid data at 1 atm\n${rows(' ', ['x', ...x.slice(0, 4)], x.slice(4), ['y', ...y.slice(0, 6)], y.slice(6))}`,
+  ],
   ['two rows', rows(' ', x, y)],
   ['two rows with commas', rows(',', x, y)],
   ['two rows with decimal commas', rows(' ', commas(x), commas(y))],
@@ -91,6 +116,7 @@ test.each([
   ['0.1 26\n0.3 51\n0.5 71\n0.8 91', /per cent/],
   ['x y\n0.3 0.1\n0.5 0.3\n0.9 0.8', /light component/],
   ['0.2 0.4\n0.5 0.7', /at least 3/],
+  ['x (wt%)\ty (wt%)\n10\t52.7\n20\t65.6\n50\t77.1', /mass fractions/],
   ['benzene and toluene', /No numbers/],
   [tableText(sampledTable(2, 501)), /^Row 502 .*500/],
   ['0.1 0.2\n'.repeat(1e6), /500/],

@@ -48,22 +48,43 @@ function fractionsOf(pair: [Series, Series], { places }: Layout) {
   return { first, second, wasPercent: isPercent.includes(true) };
 }
 
-/** How much of the gap between the two must lie on one side for that side to be the vapour. */
+/** The part of the gap between two series over which the first is the higher. */
+function shareAbove(first: number[], second: number[]): number {
+  const lead = (one: number[], other: number[]) =>
+    one.reduce((sum, value, i) => sum + Math.max(0, value - other[i]!), 0);
+  return lead(first, second) / (lead(first, second) + lead(second, first));
+}
+
+/** From this share on, an unnamed first series is the vapour. */
 const CLEARLY_RICHER = 0.9;
+
+const BY_MASS = /\bwt|weight|mass|质量|重量/i;
+
+function unclear({ places, series }: Layout): Refusal {
+  return new Refusal('model.table.unclear', { place: places[0]!, found: series.length });
+}
+
+/** The mole fractions that the labels name. Where both components are listed, the light one's. */
+function namedFractions(layout: Layout) {
+  const [xs = [], ys = []] = ['x', 'y'].map((role) =>
+    layout.series.filter(({ label }) => roleOf(label) === role && !BY_MASS.test(label))
+  );
+  const pairs = xs.flatMap((x, i) => (ys[i] ? fractionsOf([x, ys[i]], layout) : []));
+  if (pairs.length === 0 && layout.series.some(({ label }) => BY_MASS.test(label))) {
+    throw new Refusal('model.table.byMass');
+  }
+  if (pairs.length === 0 || xs.length + ys.length === 2) return pairs[0];
+  const [light, another] = pairs.filter(({ first, second }) => shareAbove(first, second) < 0.5);
+  if (!light || another || xs.length !== ys.length) throw unclear(layout);
+  return light;
+}
 
 /** Finds x, y and the temperature: by their labels, or else by how their values run. */
 export function variablesOf(layout: Layout): Variables {
-  const named = (role: string) => layout.series.find(({ label }) => roleOf(label) === role);
-  const unclear = new Refusal('model.table.unclear', {
-    place: layout.places[0]!,
-    found: layout.series.length,
-  });
-  let t = named('t');
-  const [x, y] = [named('x'), named('y')];
-  if (x && y) {
-    const { first, second, wasPercent } = fractionsOf([x, y], layout);
-    return { x: first, y: second, t, wasPercent, wasSwapped: false };
-  }
+  let t = layout.series.find(({ label }) => roleOf(label) === 't');
+  const named = namedFractions(layout);
+  if (named)
+    return { x: named.first, y: named.second, t, wasPercent: named.wasPercent, wasSwapped: false };
 
   const unnamed = layout.series.filter((series) => series !== t && !isNumbering(series));
   // The temperature falls as both fractions rise.
@@ -73,12 +94,10 @@ export function variablesOf(layout: Layout): Variables {
     );
   }
   const [a, b, extra] = unnamed.filter((series) => series !== t);
-  if (!a || !b || extra) throw unclear;
+  if (!a || !b || extra) throw unclear(layout);
 
   const { first, second, wasPercent } = fractionsOf([a, b], layout);
-  const leadOf = (one: number[], other: number[]) =>
-    one.reduce((sum, value, i) => sum + Math.max(0, value - other[i]!), 0);
-  const firstShare = leadOf(first, second) / (leadOf(first, second) + leadOf(second, first));
-  if (firstShare >= CLEARLY_RICHER) return { x: second, y: first, t, wasPercent, wasSwapped: true };
-  return { x: first, y: second, t, wasPercent, wasSwapped: false };
+  const wasSwapped = shareAbove(first, second) >= CLEARLY_RICHER;
+  const [x, y] = wasSwapped ? [second, first] : [first, second];
+  return { x, y, t, wasPercent, wasSwapped };
 }
