@@ -8,10 +8,12 @@ import { LINE_NAMES } from '../working/lines';
 import { equilibriumMarks, squareDiagram } from './square';
 import { stageNumbers, staircaseMark, stepCorners, type Tread } from './steps';
 
-/** Their steps as far as their last x. Anything further would give the answer away. */
+/** Their steps until an x is missing. Filling that in would give the answer away. */
 function typedTreads({ verdicts, trace }: Marking): Tread[] {
-  const last = trace.treads.findLast(({ n }) => verdicts.has(stageItem('x', n)));
-  if (!last) return [];
+  const hasX = (n: number) =>
+    (verdicts.get(stageItem('x', n))?.outcome ?? 'unreadable') !== 'unreadable';
+  const last = trace.treads.find(({ n }) => !hasX(n + 1));
+  if (!last || !hasX(1)) return [];
   const goesOn = verdicts.has(stageItem('y', last.n + 1));
   return [...trace.treads.slice(0, last.n - 1), goesOn ? last : { ...last, yNext: last.yIn }];
 }

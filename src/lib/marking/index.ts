@@ -33,6 +33,12 @@ export interface Marking {
   trace: Trace;
 }
 
+/** Almost any mistake moves a whole number by one, so only its own mistakes are read from it. */
+function suspectsFor(item: Item): readonly Mistake[] {
+  if (item === 'feedStage') return ['switchAtFeed'];
+  return item === 'totalStages' ? ['reboilerTwice', 'reboilerLeftOut'] : MISTAKES;
+}
+
 export function markWork(
   calculation: Calculation,
   texts: Partial<Record<string, string>>
@@ -61,6 +67,16 @@ export function markWork(
   const under = (mistake: Mistake) =>
     (mistaken[mistake] ??= retrace(calculation, answers, mistake)).expected;
 
+  /** Where several mistakes would explain a step, the one that is closest over all their numbers. */
+  const likeliest = (mistakes: Mistake[]) => {
+    const missOf = (mistake: Mistake) =>
+      [...under(mistake)].reduce(
+        (sum, [item, value]) => sum + (Math.abs(value - answers[item]!) || 0),
+        0
+      );
+    return mistakes.reverse().sort((a, b) => missOf(a) - missOf(b))[0];
+  };
+
   const verdicts = new Map<Item, Verdict>();
   const wrongs: Verdict[] = [];
   for (const [item, fromOwn] of trace.expected) {
@@ -78,7 +94,7 @@ export function markWork(
       verdict.outcome = wrongs.length > 0 ? 'carried' : 'right';
     } else {
       verdict.outcome = 'wrong';
-      verdict.mistake = MISTAKES.findLast((mistake) => fits(under(mistake)));
+      verdict.mistake = likeliest(suspectsFor(item).filter((mistake) => fits(under(mistake))));
       wrongs.push(verdict);
     }
   }

@@ -50,6 +50,35 @@ test.each([
   expect(mark(calculate({ ...TEXTBOOK, ...change }), answers).firstWrong.mistake).toBe(mistake);
 });
 
+test('a mistake is not named by coincidence', () => {
+  expect(mark(calculate(TEXTBOOK), { feedStage: 7 }).firstWrong.mistake).toBeUndefined();
+  const spec = { alpha: 2.2, zF: 0.45, xD: 0.98, xB: 0.03, q: 0.5, R: 1 };
+  const R = 1.8 * calculate(spec).result.Rmin;
+  const marking = mark(calculate({ ...spec, R }), {
+    x_1: 0.957,
+    y_2: 0.965,
+    x_2: 0.926,
+    y_3: 0.945,
+  });
+  expect([marking.firstWrong.mistake, ...outcomes(marking)]).toEqual([
+    'ratioAsReflux',
+    'right',
+    'wrong',
+    'carried',
+    'carried',
+  ]);
+});
+
+test('the intersection follows from the q-line that they wrote, and a small intercept may be rounded', () => {
+  const calculation = calculate({ ...TEXTBOOK, xB: 0.02, q: 1.2 });
+  expect(outcomes(mark(calculation, { qSlope: 5, qIntercept: -2.5, xInt: 0.65 }))).toEqual([
+    'wrong',
+    'right',
+    'carried',
+  ]);
+  expect(outcomes(mark(calculation, { stripIntercept: -0.006 }))).toEqual(['right']);
+});
+
 test('mass fractions used as mole fractions are named', () => {
   const problem = { givens: [], values: { wF: 0.459, wD: 0.9416, wB: 0.0427 } };
   expect(mark(calculate(TEXTBOOK, {}, problem), { zF: 0.459 }).firstWrong.mistake).toBe(
@@ -101,7 +130,12 @@ test("the engine's own numbers are all right, and are what retracing expects, un
 test('the chart has only the steps that were typed, until the true ones are asked for', () => {
   const calculation = calculate(TEXTBOOK);
   const corners = (showsTruth) =>
-    studentDiagram(calculation, mark(calculation, { x_2: 0.79 }), showsTruth, TRANSLATORS.en)
+    studentDiagram(
+      calculation,
+      mark(calculation, { x_1: 0.88, x_2: 0.79, x_5: 0.5 }),
+      showsTruth,
+      TRANSLATORS.en
+    )
       .marks.filter(({ id }) => id)
       .map(({ points }) => points.length);
   expect([corners(false), corners(true)]).toEqual([[5], [23, 5]]);

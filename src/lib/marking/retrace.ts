@@ -44,12 +44,21 @@ type Take = (item: Item, value: number) => number;
 
 interface Retracing {
   calculation: Calculation;
+  answers: Answers;
   take: Take;
   /** The wrong value under that mistake, and otherwise the right one. */
   unless: (mistake: Mistake, wrong: number | null | undefined, right: number) => number;
 }
 
-function retraceLines({ calculation, take, unless }: Retracing, used: Answers): OperatingLines {
+/** An exercise states R/Rmin as a round number, so no other can have been taken for R. */
+function roundRatio(ratio: number | null): number | null {
+  return ratio !== null && Math.abs(ratio - Number(ratio.toFixed(1))) < 0.006 ? ratio : null;
+}
+
+function retraceLines(
+  { calculation, answers, take, unless }: Retracing,
+  used: Answers
+): OperatingLines {
   const { spec, options, problem, result } = calculation;
   const by = (name: keyof typeof FORMULAS) => evaluate(parseExpression(FORMULAS[name]), used);
   const zF = take('zF', unless('massAsMole', problem?.values.wF, spec.zF));
@@ -57,9 +66,12 @@ function retraceLines({ calculation, take, unless }: Retracing, used: Answers): 
   const xB = take('xB', unless('massAsMole', problem?.values.wB, spec.xB));
 
   let q = take('q', unless('vapourAsLiquid', spec.q === 0 ? 1 : null, spec.q));
+  /** Where their q-line leaves the diagonal. */
+  let foot = zF;
   if (q !== 1) {
     const slope = take('qSlope', unless('qLineSlope', 1 / (q - 1), by('qSlope')));
-    take('qIntercept', by('qIntercept'));
+    const intercept = take('qIntercept', by('qIntercept'));
+    if (answers.qSlope && answers.qIntercept) foot = intercept / (1 - slope);
     // The rest of the work follows the line that they drew.
     q = slope / (slope - 1);
   }
@@ -69,7 +81,10 @@ function retraceLines({ calculation, take, unless }: Retracing, used: Answers): 
   const Rmin = take('Rmin', limits.Rmin);
   const isMultiple = problem?.givens.some(({ kind }) => kind === 'ROverRmin');
   const meant = isMultiple && result.ratio ? result.ratio * Rmin : spec.R;
-  const R = take('R', unless('ratioAsReflux', result.ratio, meant));
+  const R = take(
+    'R',
+    unless('ratioAsReflux', isMultiple ? result.ratio : roundRatio(result.ratio), meant)
+  );
 
   const slope = take('rectSlope', by('rectSlope'));
   const intercept = take(
@@ -77,7 +92,7 @@ function retraceLines({ calculation, take, unless }: Retracing, used: Answers): 
     unless('interceptWithoutXD', 1 / (R + 1), by('rectIntercept'))
   );
   // Their own rectifying line need not pass through (xD, xD), as the engine's formula assumes.
-  const xInt = take('xInt', (zF - (1 - q) * intercept) / (q + (1 - q) * slope));
+  const xInt = take('xInt', (foot - (1 - q) * intercept) / (q + (1 - q) * slope));
   take('yInt', by('yInt'));
   const stripSlope = take('stripSlope', by('stripSlope'));
   const stripIntercept = take(
@@ -124,6 +139,7 @@ export function retrace(calculation: Calculation, answers: Answers, made?: Mista
   const used: Answers = {};
   const retracing: Retracing = {
     calculation,
+    answers,
     take(item, value) {
       expected.set(item, value);
       return (used[item] = answers[item] ?? value);

@@ -14,10 +14,11 @@ function compositionTolerance(x: number): number {
   return Math.min(COMPOSITION, COMPOSITION * Math.sqrt(room / 0.1), room / 4);
 }
 
-/** The right value, rounded to two or more significant digits, as −0.017 is for −0.0167. */
+/** The right value, rounded to two digits or three decimals, as −0.017 and −0.006 are. */
 function isRoundingOf({ value, decimals }: TypedNumber, target: number): boolean {
-  const hasTwoDigits = Math.abs(value) * 10 ** decimals > 9.5;
-  return hasTwoDigits && Math.abs(value - target) <= 0.5 * 10 ** -decimals;
+  const hasDigits = decimals >= 3 || Math.abs(value) * 10 ** decimals > 9.5;
+  const isPure = value === 0 || value === 1;
+  return hasDigits && !isPure && Math.abs(value - target) <= 0.5 * 10 ** -decimals + 1e-12;
 }
 
 /** Whether a student's number is the target, as near as hand rounding leaves it. */
