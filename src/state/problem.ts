@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import type { FeedState } from '@/lib/column';
 import { valuesInUse } from '@/lib/input/spec';
 import { blankGiven, FEED_STATES, type GivenKind } from '@/lib/problem/catalogue';
-import type { Solution } from '@/lib/problem/solver';
+import type { Solution } from '@/lib/problem/judge';
 import type { Given } from '@/lib/problem/types';
 import { valueFormat } from '@/lib/stored/format';
 import { givensSchema } from '@/lib/stored/schemas';

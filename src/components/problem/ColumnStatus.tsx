@@ -2,9 +2,11 @@ import { InputList } from '@/components/result/InputList';
 import { ModelNote } from '@/components/result/ModelNote';
 import { backToWorkbench } from '@/components/workbench/links';
 import { useTranslate } from '@/hooks/useTranslate';
-import { type ProblemReading, stillNeeded } from '@/lib/problem/reading';
-import { assumptionMessages, conflictMessage, gapMessage } from '@/lib/problem/working';
 import { SPEC_FIELDS } from '@/lib/input/spec';
+import { type ProblemReading, settledColumn, stillNeeded } from '@/lib/problem/reading';
+import { assumptionMessages, conflictMessage, gapMessage } from '@/lib/problem/working';
+import { sentences } from '@/lib/text/message';
+import { obstacleMessages } from '@/lib/working/verdict';
 import { sendToWorkbench } from '@/state/problem';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
@@ -19,7 +21,10 @@ export function ColumnStatus({ reading }: { reading: ProblemReading }) {
   const { conflicts, gaps, errors, values, derivation } = reading;
   const isFaulty = conflicts.length > 0 || Object.keys(errors).length > 0;
   const needed = isFaulty ? [] : stillNeeded(reading);
-  const isComplete = !isFaulty && needed.length === 0;
+  const column = settledColumn(reading);
+  const obstacles = column ? obstacleMessages(column) : [];
+  // Negative vapour is a clash here, and a result that the Workbench can draw and explain.
+  const isComplete = (!isFaulty && needed.length === 0) || column?.result.obstacle === 'noVapour';
   const notes = [...gaps.map(gapMessage), ...assumptionMessages(reading, SPEC_FIELDS)];
 
   return (
@@ -33,6 +38,7 @@ export function ColumnStatus({ reading }: { reading: ProblemReading }) {
       ))}
       <InputList spec={values} options={derivation.options} />
       <ModelNote options={derivation.options} />
+      {obstacles.length > 0 && <Notice kind="attention" text={sentences(obstacles, t)} />}
       {notes.map((note, i) => (
         <Notice key={i} text={t(note)} />
       ))}

@@ -51,11 +51,13 @@ export const problem = {
     order: 'These givens clash: %{list}. With them %{found}, but %{lower} must be below %{upper}.',
     disagree:
       'These givens clash: %{list}. One way %{found}, and the other way %{other}, which is more than rounding.',
+    azeotrope:
+      'These givens clash with the table: %{list}. %{found} is beyond its azeotrope, which no stage can pass.',
     none: 'These givens clash: %{list}. The rest leave no column with %{found}.',
   },
-  gap: '%{typed} stands as it is. The other givens make it %{other}: the gap of %{gap} is the exercise’s rounding.',
+  gap: '%{typed} is within the exercise’s rounding of %{other}, which the other givens make it (a gap of %{gap}). Later values follow from those givens.',
   assumes: {
-    pinchGoverns: 'Assumes that the pinch on the q-line sets R_min.',
+    pinchGoverns: 'Assumes that the pinch governs R_min, and no limit lower in the column.',
     aboveFeed: 'Assumes that stage 1 is above the feed.',
   },
   stated: '%{symbol} = %{amount}',
@@ -64,6 +66,9 @@ export const problem = {
   solved: '%{name}, by solving this equation',
   solvedTogether: '%{name}, by solving these together',
   byStepping: '%{name}, by stepping: send the problem to the Workbench to see each step',
+  atMinimum: 'Where the rectifying line at R_min, through (x_D, x_D), meets the equilibrium curve',
+  realTop:
+    'Liquid leaving tray 1, by trial: where the Murphree curve over the rectifying line reaches x_D',
   byTrial: '%{name}, by trial: the least that needs no more than the given stages',
   column: 'The column',
   complete: 'All six are settled.',

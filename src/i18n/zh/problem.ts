@@ -48,11 +48,12 @@ export const problem: typeof english = {
     order: '这些条件互相矛盾：%{list}。此时 %{found}，而 %{lower} 须小于 %{upper}。',
     disagree:
       '这些条件互相矛盾：%{list}。一方面 %{found}，另一方面得 %{other}，差别超出了舍入误差。',
+    azeotrope: '这些条件与平衡数据矛盾：%{list}。%{found} 越过了恒沸点，梯级无法跨过。',
     none: '这些条件互相矛盾：%{list}。按其余条件，不可能有 %{found}。',
   },
-  gap: '%{typed} 保持不变。由其他条件得 %{other}，相差 %{gap}，属于题目的舍入误差。',
+  gap: '题给 %{typed}，由其他条件得 %{other}，相差 %{gap}，属于题目的舍入误差。后续各量按其他条件计算。',
   assumes: {
-    pinchGoverns: '假设 R_min 由 q 线上的夹点决定。',
+    pinchGoverns: '假设 R_min 由夹点决定，不受提馏段限制。',
     aboveFeed: '假设第 1 级在进料板以上。',
   },
   stated: '%{symbol} = %{amount}',
@@ -61,6 +62,8 @@ export const problem: typeof english = {
   solved: '%{name}：解下列方程',
   solvedTogether: '%{name}：联立求解',
   byStepping: '%{name}：由逐板计算得到，发送到工作台可查看每一级',
+  atMinimum: '最小回流时，过点 (x_D, x_D) 的精馏段操作线与平衡线的交点',
+  realTop: '离开第 1 块板的液相组成：由单板效率和精馏段操作线试差求得',
   byTrial: '%{name}：试差求出不超过题给板数的最小值',
   column: '塔的条件',
   complete: '六个基本量已全部确定。',

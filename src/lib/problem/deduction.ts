@@ -2,7 +2,7 @@ import type { ColumnOptions } from '../column';
 import type { Quantity, Values } from '../quantities';
 import { evaluate, type Expression } from '../working/expression';
 import { isolate } from './isolate';
-import { type AssumptionName, forwardValue, membersOf, type Relation } from './relation';
+import { forwardValue, membersOf, type Relation } from './relation';
 import { type Solved, solveTogether } from './simultaneous';
 
 /** How one quantity follows from known ones. It can be run again on other numbers. */
@@ -12,8 +12,6 @@ export interface Deduction {
   relations: Relation[];
   /** The quantity in terms of its inputs, where one relation can be put that way. */
   formula?: Expression;
-  /** What had to be taken for granted when it was made. */
-  assumes?: AssumptionName[];
   run: (values: Values, options: ColumnOptions) => number;
 }
 

@@ -1,7 +1,7 @@
 import type { ColumnOptions } from '../column';
 import type { Quantity, Values } from '../quantities';
 import { type Deduction, deductionBy, deductionFrom } from './deduction';
-import { brokenOrder, isPossible } from './possible';
+import { brokenOrder, isBeyondAzeotrope, isPossible } from './possible';
 import {
   type Assumption,
   type AssumptionName,
@@ -16,10 +16,18 @@ import { solveTogether } from './simultaneous';
 /** Why the quantities in `givens` cannot all be as stated. */
 export type Conflict = { givens: Quantity[]; quantity: Quantity; value: number } & (
   | { kind: 'impossible' }
+  | { kind: 'azeotrope' }
   | { kind: 'order'; lower: Quantity; upper: Quantity }
   /** `other` is what the rest make it, or null where they leave it without a value. */
   | { kind: 'disagree'; other: number | null }
 );
+
+interface Made extends Deduction {
+  /** What had to be taken for granted when it was made. */
+  assumes: AssumptionName[];
+  /** The steps of working from the givens. */
+  length: number;
+}
 
 /** A chain of arithmetic must not turn q = 1 into 1.0000000000000002, with a q-line slope of 5e15. */
 function tidied(value: number): number {
@@ -31,7 +39,7 @@ function tidied(value: number): number {
 export class Derivation {
   readonly values: Values;
   /** In the order that they were made. */
-  readonly deductions: Map<Quantity, Deduction>;
+  readonly deductions: Map<Quantity, Made>;
   readonly conflicts: Conflict[];
   private readonly assumed: Set<Assumption | undefined>;
   /** The relations that may yet give something. */
@@ -62,9 +70,9 @@ export class Derivation {
   }
 
   /** The deductions that lead to the quantities, in order. */
-  chainTo(quantities: readonly Quantity[]): Deduction[] {
+  chainTo(quantities: readonly Quantity[]): Made[] {
     const needed = new Set(quantities);
-    const chain: Deduction[] = [];
+    const chain: Made[] = [];
     for (const deduction of [...this.deductions.values()].reverse()) {
       if (!needed.has(deduction.quantity)) continue;
       chain.unshift(deduction);
@@ -82,7 +90,7 @@ export class Derivation {
   }
 
   assumptionsBehind(quantities: readonly Quantity[]): AssumptionName[] {
-    return [...new Set(this.chainTo(quantities).flatMap(({ assumes = [] }) => assumes))];
+    return [...new Set(this.chainTo(quantities).flatMap(({ assumes }) => assumes))];
   }
 
   /** The values that the same deductions give when some givens are changed. */
@@ -105,6 +113,8 @@ export class Derivation {
     const order = brokenOrder(quantity, value, this.values);
     if (!isPossible(quantity, value)) {
       this.conflicts.push({ kind: 'impossible', quantity, value, givens: this.givensBehind(from) });
+    } else if (isBeyondAzeotrope(quantity, value, this.options)) {
+      this.conflicts.push({ kind: 'azeotrope', quantity, value, givens: this.givensBehind(from) });
     } else if (order) {
       const [lower, upper] = order;
       const givens = this.givensBehind([lower === quantity ? upper : lower, ...from]);
@@ -125,20 +135,31 @@ export class Derivation {
       .filter((relation) => relation.assumption && !holds(relation, this.values, this.options))
       .flatMap(({ assumption }) => assumption?.name ?? []);
     if (this.settle(quantity, tidied(value), inputs)) {
-      this.deductions.set(quantity, { ...deduction, assumes });
+      this.deductions.set(quantity, { ...deduction, assumes, length: this.lengthOf(inputs) + 1 });
     }
     return true;
   }
 
+  /** How many steps of working lie behind the quantities. */
+  private lengthOf(quantities: readonly Quantity[]): number {
+    return quantities.reduce(
+      (sum, quantity) => sum + (this.deductions.get(quantity)?.length ?? 0),
+      0
+    );
+  }
+
+  /** Takes the relation with one unknown that needs the least working. */
   private deduceFromOne(): boolean {
-    for (const relation of this.open) {
-      const unknown = soleUnknown(relation, this.values);
-      if (!unknown || !this.isUsable(relation)) continue;
-      const deduction = deductionBy(relation, unknown);
+    const ready = [...this.open]
+      .filter((relation) => soleUnknown(relation, this.values))
+      .map((relation) => ({ relation, length: this.lengthOf(membersOf(relation)) }))
+      .sort((a, b) => a.length - b.length);
+    return ready.some(({ relation }) => {
+      if (!this.isUsable(relation)) return false;
+      const deduction = deductionBy(relation, soleUnknown(relation, this.values)!);
       if (deduction) this.open.delete(relation);
-      if (this.carryOut(deduction)) return true;
-    }
-    return false;
+      return this.carryOut(deduction);
+    });
   }
 
   private deduceFromSeveral(): boolean {

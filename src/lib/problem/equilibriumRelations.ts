@@ -3,15 +3,17 @@ import {
   equilibriumOf,
   fenskeStages,
   hasRealTrays,
+  lineOf,
   liquidAt,
   minimumStages,
   prepareColumn,
   reaches,
   refluxForStages,
   solveColumn,
+  stageLiquid,
 } from '../column';
 import type { Quantity, Values } from '../quantities';
-import { message } from '../text/message';
+import { type Message, message } from '../text/message';
 import { minimumStagesEntry } from '../working/count';
 import { equalityText, quantityTerm, statement } from '../working/entry';
 import { equilibriumEntries } from '../working/equilibrium';
@@ -93,6 +95,15 @@ const PINCH_GOVERNS: Assumption = {
   excuses: (excess, { q = 0 }, { table }) => excess > 0 && (q < 1 || !!table),
 };
 
+/** Working that only says how the value was found. */
+const foundBy = (title: Message, quantity: Quantity) => (known: Known) => [
+  statement(title, equalityText(quantityTerm(quantity, known[quantity]))),
+];
+
+/** The column cut off just under its pinch, so that nothing lower down can limit the reflux. */
+const upperColumn = (known: Known, options: ColumnOptions) =>
+  prepareColumn({ ...known, xB: 0.999 * Math.min(known.xPinch, known.zF) }, options);
+
 const LIMITS: Relation[] = [
   ...fromEngine('xPinch', ['zF', 'q'], {
     engine: (known, options) => equilibriumOf(known, options).meetQLine(known.zF, known.q).x,
@@ -107,7 +118,21 @@ const LIMITS: Relation[] = [
     engine: (known, options) => prepareColumn(known, options).Rmin,
     explain: (known, options) => limitEntries(prepareColumn(known, options)),
   }),
+  ...fromEngine('Rmin', ['zF', 'xD', 'q', 'xPinch', 'yPinch'], {
+    holds: ({ xB }) => (xB === undefined ? undefined : false),
+    assumption: PINCH_GOVERNS,
+    engine: (known, options) => upperColumn(known, options).Rmin,
+    explain: (known, options) => limitEntries(upperColumn(known, options)),
+  }),
   equation('Rmin', FORMULAS.Rmin, { holds: pinchGoverns, assumption: PINCH_GOVERNS }),
+  ...fromEngine('xPinch', ['xD', 'Rmin'], {
+    holds: pinchGoverns,
+    assumption: PINCH_GOVERNS,
+    // The rectifying line is the q-line of a feed at xD with q = −R.
+    engine: (known, options) => equilibriumOf(known, options).meetQLine(known.xD, -known.Rmin).x,
+    explain: foundBy(message('problem.atMinimum'), 'xPinch'),
+    isSearch: true,
+  }),
   equation('Rmin', '(1 - q) / DF - 1', {
     holds: both(
       hasAlpha,
@@ -138,13 +163,21 @@ function isAboveFeed({ x1, xInt }: Values): boolean | undefined {
 /** Below the feed, the stripping line lies under the rectifying line. */
 const ABOVE_FEED: Assumption = { name: 'aboveFeed', excuses: (excess) => excess < 0 };
 
+/** A real tray below the feed leaves a richer liquid, and the reboiler the equilibrium one. */
+const TRAY_ABOVE_FEED: Assumption = {
+  name: 'aboveFeed',
+  excuses: (excess, values, options) =>
+    excess > 0 ||
+    values.x1! > liquidAt(equilibriumOf(values as Known, options), values.xD!) - 0.005,
+};
+
 function stepped(quantity: Quantity, from: Quantity, more: Partial<Relation>): Relation[] {
   const key = quantity === 'R' ? 'problem.byTrial' : 'problem.byStepping';
   const title = message(key, { name: message(`quantity.${quantity}`) });
-  const explain = (known: Known) => [
-    statement(title, equalityText(quantityTerm(quantity, known[quantity]))),
-  ];
-  return fromEngine(quantity, [...SEPARATION, from], { explain, ...more });
+  return fromEngine(quantity, [...SEPARATION, from], {
+    explain: foundBy(title, quantity),
+    ...more,
+  });
 }
 
 const STAGES: Relation[] = [
@@ -152,6 +185,21 @@ const STAGES: Relation[] = [
   ...stepped('x1', 'R', {
     holds: (values, options) => !hasIdealTop(values, options),
     engine: (known, options) => solveColumn(known, options).stages[0]?.x,
+  }),
+  ...fromEngine('x1', ['xD', 'rectSlope', 'rectIntercept'], {
+    holds: (values, options) =>
+      !hasIdealTop(values, options) && (values.xInt && values.xB ? false : undefined),
+    assumption: TRAY_ABOVE_FEED,
+    engine: (known, options) => {
+      const rect = lineOf(known.rectSlope, known.rectIntercept);
+      const lines = { xD: known.xD, xInt: 0, xB: 0, rect, strip: rect };
+      return stageLiquid(
+        { equilibrium: equilibriumOf(known, options), lines, options },
+        1,
+        known.xD
+      );
+    },
+    explain: foundBy(message('problem.realTop'), 'x1'),
   }),
   equation('y2', 'rectSlope * x1 + rectIntercept', { holds: isAboveFeed, assumption: ABOVE_FEED }),
   equation('R', '(xD - y2) / (y2 - x1)', { holds: isAboveFeed, assumption: ABOVE_FEED }),
@@ -168,7 +216,7 @@ const STAGES: Relation[] = [
     // The reboiler alone does the same at any reflux.
     holds: ({ totalStages = 0 }) => totalStages > 1,
     engine: (known, options) => refluxForStages(known, known.totalStages, options),
-    isOneOfMany: true,
+    isSearch: true,
   }),
 ];
 

@@ -1,8 +1,9 @@
 import type { ColumnOptions } from '../column';
 import type { Values } from '../quantities';
 import { exactText } from '../text/format';
+import type { Solution } from './judge';
 import { roundingOf } from './rounding';
-import { type Solution, solveProblem } from './solver';
+import { solveProblem } from './solver';
 
 export type { Quantity } from '../quantities';
 

@@ -1,3 +1,4 @@
+import { type ColumnOptions, MeasuredCurve } from '../column';
 import { RISING_PAIRS } from '../input/spec';
 import { measureOf, type Quantity, type Values } from '../quantities';
 
@@ -62,4 +63,25 @@ export function brokenOrder(quantity: Quantity, value: number, values: Values) {
       (lower === quantity && value >= (values[upper] ?? Infinity)) ||
       (upper === quantity && value <= (values[lower] ?? -Infinity))
   );
+}
+
+/** Whether a feed or a product lies where the table's vapour is no richer than its liquid. */
+export function isBeyondAzeotrope(
+  quantity: Quantity,
+  x: number,
+  { table }: ColumnOptions
+): boolean {
+  const isStream = quantity === 'zF' || quantity === 'xD' || quantity === 'xB';
+  return !!table && isStream && new MeasuredCurve(table).vapour(x) <= x;
+}
+
+/** How far a rounded q may lie on the wrong side of 1 or 0. */
+const Q_SLACK = 0.02;
+
+/** The boiling point that the feed's temperature is on the wrong side of, for its q. */
+export function crossedBoilingPoint({ q = NaN, feedT = NaN, bubbleT = NaN, dewT = NaN }: Values) {
+  const disagree = (colder: number, wetter: number) =>
+    Math.abs(wetter) > Q_SLACK && colder * wetter <= 0;
+  if (disagree(bubbleT - feedT, q - 1)) return 'bubbleT';
+  return disagree(dewT - feedT, q) ? 'dewT' : null;
 }

@@ -1,12 +1,14 @@
+import { calculate, type Calculation } from '../calculation';
 import { type ColumnOptions, feedStateOf } from '../column';
-import { fieldsInUse, type SpecField } from '../input/spec';
+import { fieldsInUse, fillFields, readSpec, type SpecField } from '../input/spec';
 import type { Quantity, Values } from '../quantities';
 import { decimal } from '../text/format';
 import { type Message, message } from '../text/message';
 import { givenMessage, namedFeedState, readGiven } from './givens';
+import type { Solution } from './judge';
 import { holds, soleUnknown } from './relation';
 import { RELATIONS } from './relations';
-import { type Solution, solveProblem } from './solver';
+import { solveProblem } from './solver';
 import type { Given } from './types';
 
 export interface ProblemReading extends Solution {
@@ -46,6 +48,12 @@ export function readProblem(givens: readonly Given[], options: ColumnOptions): P
     errors.feedState = message('problem.otherState', { q: decimal(q), state });
   }
   return { ...solution, stated, errors };
+}
+
+/** The column that the givens settle, feasible or not. Null until they settle all six. */
+export function settledColumn({ derivation: { values, options } }: Solution): Calculation | null {
+  const { spec } = readSpec(fillFields({ fields: {}, exact: [] }, values), options);
+  return spec && calculate(spec, options);
 }
 
 /** Those of the six that the exercise has yet to settle, less any that would then follow. */

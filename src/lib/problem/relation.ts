@@ -27,8 +27,8 @@ export interface Relation {
   /** Undefined while the values do not settle it. A relation without this always holds. */
   holds?: (values: Values, options: ColumnOptions) => boolean | undefined;
   assumption?: Assumption;
-  /** It gives one answer among several, so a different typed value does not contradict it. */
-  isOneOfMany?: boolean;
+  /** It runs another row backwards by a search: it checks nothing, and finding nothing is a conflict. */
+  isSearch?: boolean;
 }
 
 export function equation(quantity: Quantity, source: string, more?: Partial<Relation>): Relation {

@@ -50,8 +50,10 @@ const PRODUCTS = [
   equation('DF', FORMULAS.DF, { engine: (known) => productSplit(known).DF }),
   equation('massDF', '(wF - wB) / (wD - wB)'),
   ...BASES.flatMap(({ feed, top, bottom, F, D, B, split }) => [
-    equation(D, `${split} * ${F}`),
     equation(B, `${F} - ${D}`),
+    equation(D, `${split} * ${F}`),
+    equation(D, `recoveryLight * ${F} * ${feed} / ${top}`),
+    equation(B, `(1 - recoveryLight) * ${F} * ${feed} / ${bottom}`),
     equation('recoveryLight', `${split} * ${top} / ${feed}`),
     equation('recoveryHeavy', `(1 - ${split}) * (1 - ${bottom}) / (1 - ${feed})`),
     equation(split, `1 - (1 - recoveryLight) * ${feed} / ${bottom}`),
@@ -103,8 +105,8 @@ const LINES = [
 ];
 
 /**
- * Everything that ties a column's quantities together. Where two rows give the same quantity, the
- * earlier is used, so the form that a textbook would show comes first.
+ * Everything that ties a column's quantities together. Between two routes of the same length, the
+ * earlier row is used, so the form that a textbook would show comes first.
  */
 export const RELATIONS: readonly Relation[] = [
   ...MASS_BASIS,

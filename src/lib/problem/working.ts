@@ -19,7 +19,7 @@ import type { Conflict } from './derivation';
 import { givenMessage, rangeMessage } from './givens';
 import { type ProblemReading, readProblem } from './reading';
 import type { Known, Relation } from './relation';
-import type { Gap } from './solver';
+import type { Gap } from './judge';
 import type { Given, SourceProblem } from './types';
 
 function givensOf({ stated }: ProblemReading, quantities: readonly Quantity[]): Given[] {
@@ -96,6 +96,7 @@ export function conflictMessage(
   if (conflict.kind === 'impossible') {
     return message('problem.clash.impossible', { list, found, rule: rangeMessage(quantity) });
   }
+  if (conflict.kind === 'azeotrope') return message('problem.clash.azeotrope', { list, found });
   if (conflict.kind === 'order') {
     return message('problem.clash.order', {
       list,
