@@ -61,6 +61,9 @@
       #root {
         display: flex;
       }
+      input {
+        text-overflow: ellipsis;
+      }
       /* A field draws its own focus, around its label too. */
       :focus-visible {
         outline: 3px solid #2f7de1;

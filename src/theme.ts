@@ -81,6 +81,7 @@ export const TYPE_SCALE = {
   small: ['text', 13, 19],
   label: ['textBold', 13, 18],
   caption: ['text', 12, 16],
+  chrome: ['text', 12, 16],
   entry: ['text', 17, 22],
   number: ['number', 15, 21],
   figure: ['numberBold', 17, 22],
@@ -88,6 +89,9 @@ export const TYPE_SCALE = {
 } as const satisfies Record<string, readonly [Face, number, number]>;
 
 export type Variant = keyof typeof TYPE_SCALE;
+
+/** Titles, tabs and the footer never scroll away, so large text grows them only this far. */
+export const MAX_SCALE: Partial<Record<Variant, number>> = { title: 1.1, chrome: 1.25 };
 
 export function hardShadow(offset: number, colour: string) {
   return { boxShadow: `${offset}px ${offset}px 0px ${colour}` };

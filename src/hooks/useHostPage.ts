@@ -1,7 +1,8 @@
-import { useEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 
 import { PALETTES, type Scheme } from '@/theme';
 
+import { listenForBack } from './useCloseOnBack';
 import { useLanguage, useTranslate } from './useTranslate';
 
 /**
@@ -28,6 +29,8 @@ export function useHostPage(scheme: Scheme): boolean {
     const script = `${process.env.EXPO_BASE_URL ?? ''}/sw.js`;
     if (!__DEV__) navigator.serviceWorker?.register(script).catch(() => {});
   }, []);
+
+  useLayoutEffect(() => listenForBack(), []);
 
   return true;
 }

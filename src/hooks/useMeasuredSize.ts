@@ -4,10 +4,12 @@ import { Dimensions, type LayoutChangeEvent } from 'react-native';
 import type { Size } from '@/lib/plot/scene';
 import { OUTLINE, SPACE } from '@/theme';
 
+/** What the page's and the card's edges take from a chart's width. */
+export const CHART_INSET = 2 * (SPACE.base + OUTLINE + SPACE.tight);
+
 /** The inside of a chart's card on a phone, so that the first paint there is already right. */
 function likelySize(): Size {
-  const inset = 2 * (SPACE.base + OUTLINE + SPACE.tight);
-  const side = Math.min(Dimensions.get('window').width - inset, 480);
+  const side = Math.min(Dimensions.get('window').width - CHART_INSET, 480);
   return { width: side, height: side };
 }
 

@@ -23,7 +23,7 @@ interface Saving {
 
 /** Whether this call stored the worksheet. */
 export function saveWorksheet({ calculation, parent, ...named }: Saving): boolean {
-  if (worksheets.read().some(({ id }) => id === named.id)) return false;
+  if (worksheets.store.getState().records?.some(({ id }) => id === named.id)) return false;
   const isSaved = worksheets.update((current) => [
     ...current,
     freeze(calculation, identityFor(current, named, parent), new Date()),

@@ -40,6 +40,6 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.edge,
     backgroundColor: palette.card,
   },
-  grow: { flexGrow: 1 },
+  grow: { flexGrow: 1, paddingHorizontal: 6 },
   chosen: { backgroundColor: palette.selection, borderColor: palette.outline },
 }));

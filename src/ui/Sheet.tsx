@@ -2,6 +2,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useCloseOnBack } from '@/hooks/useCloseOnBack';
 import { themedStyles } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
 import { plain } from '@/lib/text/notation';
@@ -31,6 +32,7 @@ export function Sheet({ title, onClose, children, pinned, footer }: SheetProps) 
   const insets = useSafeAreaInsets();
   const [isShown, setShown] = useState(false);
   useEffect(() => countOpenSheet(), []);
+  useCloseOnBack(onClose);
 
   const place = { marginTop: insets.top + SPACE.vast, paddingBottom: insets.bottom };
   return (

@@ -2,17 +2,17 @@ import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from '
 
 import { themedStyles } from '@/hooks/useTheme';
 import { runsOf } from '@/lib/text/notation';
-import { type Colour, TYPE_SCALE, type Variant } from '@/theme';
+import { type Colour, MAX_SCALE, TYPE_SCALE, type Variant } from '@/theme';
 
 import { IN_FLOW } from './inFlow';
 import { mapValues } from './mapValues';
 import { fallbackFontOf, fontLength, fontOf, SUBSCRIPT_SHIFT } from './typeface';
 
 export const TYPE_STYLES = StyleSheet.create(
-  mapValues(TYPE_SCALE, ([face, size, lineHeight]): TextStyle => ({
+  mapValues(TYPE_SCALE, ([face, size, lineHeight], variant): TextStyle => ({
     ...fontOf(face),
-    fontSize: fontLength(size),
-    lineHeight: fontLength(lineHeight),
+    fontSize: fontLength(size, MAX_SCALE[variant]),
+    lineHeight: fontLength(lineHeight, MAX_SCALE[variant]),
     fontVariant: ['tabular-nums'],
     flexShrink: 1,
     ...IN_FLOW,
@@ -36,7 +36,11 @@ export function Text({ children, variant = 'body', tone = 'ink', style, ...rest 
   const tones = useTones();
   const fallback = fallbackFontOf(TYPE_SCALE[variant][0], children);
   return (
-    <NativeText {...rest} style={[TYPE_STYLES[variant], tones[tone], fallback, style]}>
+    <NativeText
+      maxFontSizeMultiplier={MAX_SCALE[variant]}
+      {...rest}
+      style={[TYPE_STYLES[variant], tones[tone], fallback, style]}
+    >
       {runsOf(children).map(({ text, isSubscript }, i) =>
         isSubscript ? (
           <NativeText key={i} style={SUBSCRIPT_STYLES[variant]}>

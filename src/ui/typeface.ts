@@ -30,7 +30,10 @@ export function scaled(pixels: number): number {
   return `${pixels / 16}rem` as unknown as number;
 }
 
-export const fontLength = scaled;
+export function fontLength(pixels: number, maxScale?: number): number {
+  const capped = maxScale && `min(${scaled(pixels)}, ${pixels * maxScale}px)`;
+  return (capped ?? scaled(pixels)) as number;
+}
 
 /** No line height of its own, so that a subscript never pushes lines apart. */
 export const SUBSCRIPT_SHIFT = { position: 'relative', top: scaled(3), lineHeight: 0 } as const;

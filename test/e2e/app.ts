@@ -87,6 +87,7 @@ export const test = base.extend<{ app: App }>({
       if (!isOwn) faults.push(request.url());
     });
     await page.goto('/');
+    await expect(page.getByTestId('field-R')).toBeVisible({ timeout: 30_000 });
     await run(new App(page));
     expect(faults).toEqual([]);
   },

@@ -28,6 +28,7 @@ test.describe('with a mouse', () => {
     await page.mouse.move(x, y);
     await page.mouse.wheel(0, -480);
     await expect(firstTick(app)).toHaveText('0.40');
+    await app.id('chart').hover();
     await page.mouse.down();
     await page.mouse.move(x + 200, y, { steps: 5 });
     await page.mouse.up();
@@ -53,6 +54,13 @@ test.describe('with a mouse', () => {
 
 test.describe('with fingers', () => {
   test.use({ hasTouch: true, isMobile: true });
+
+  test('nothing jumps while a field is briefly wrong', async ({ app }) => {
+    await app.type(TEXTBOOK);
+    const before = await centreOf(app, 'save-worksheet');
+    await app.type({ xD: '0.' });
+    expect(Math.abs((await centreOf(app, 'save-worksheet')).y - before.y)).toBeLessThan(20);
+  });
 
   test('a pinch zooms the chart', async ({ app, page, context }) => {
     await app.type(TEXTBOOK);

@@ -5,12 +5,18 @@ import { decimal } from '@/lib/text/format';
 import { fillDraft } from '@/state/draft';
 import { Button } from '@/ui/Button';
 
-export function AdoptButton({ R, testID }: { R: number; testID: string }) {
+interface Props {
+  R: number;
+  shown?: string;
+  testID: string;
+}
+
+export function AdoptButton({ R, shown = decimal(R), testID }: Props) {
   const t = useTranslate();
   const adopt = () => {
     fillDraft({ R });
     router.navigate('/');
   };
-  const label = t('reflux.adopt', { R: decimal(R) });
+  const label = t('reflux.adopt', { R: shown });
   return <Button kind="main" icon="check" label={label} testID={testID} onPress={adopt} />;
 }

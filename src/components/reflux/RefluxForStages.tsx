@@ -1,7 +1,14 @@
 import { useTranslate } from '@/hooks/useTranslate';
-import { type Column, leastReflux, MAX_REFLUX, MAX_STAGES, solveAtReflux } from '@/lib/column';
+import {
+  type Column,
+  governingPinch,
+  leastReflux,
+  MAX_REFLUX,
+  MAX_STAGES,
+  solveAtReflux,
+} from '@/lib/column';
 import { readNumber, upTo } from '@/lib/input/number';
-import { decimal, orNoValue } from '@/lib/text/format';
+import { decimal, orNoValue, roundedUp, TYPED_DECIMALS } from '@/lib/text/format';
 import { ratioMessage } from '@/lib/working/verdict';
 import { typeStages, useReflux } from '@/state/reflux';
 import { Field } from '@/ui/Field';
@@ -16,7 +23,8 @@ function Answer({ column, stages }: { column: Column; stages: number }) {
   const say = (text: string) => <Notice kind="attention" testID="least-reflux" text={text} />;
 
   if (answer.outcome === 'needsFewer') {
-    return say(t('reflux.backwards.needsFewer', { stages: decimal(answer.most) }));
+    const key = governingPinch(column.limit) ? 'atPinch' : 'needsFewer';
+    return say(t(`reflux.backwards.${key}`, { stages: decimal(answer.most) }));
   }
   if (answer.outcome === 'needsMore') {
     const key = answer.fewest === null ? 'unworkable' : 'needsMore';
@@ -24,11 +32,11 @@ function Answer({ column, stages }: { column: Column; stages: number }) {
     return say(t(`reflux.backwards.${key}`, { max: MAX_REFLUX, stages: fewest }));
   }
   const { ratio, totalStages } = solveAtReflux(column, answer.R);
-  const found = { R: decimal(answer.R), stages: orNoValue(totalStages, decimal) };
+  const found = { R: roundedUp(answer.R, TYPED_DECIMALS), stages: orNoValue(totalStages, decimal) };
   return (
     <>
       {say(t('reflux.backwards.found', { ...found, ratio: ratioMessage(ratio) }))}
-      <AdoptButton R={answer.R} testID="adopt-least" />
+      <AdoptButton R={answer.R} shown={found.R} testID="adopt-least" />
     </>
   );
 }

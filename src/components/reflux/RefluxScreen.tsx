@@ -13,6 +13,7 @@ import { tradeoffsOf } from '@/lib/reflux/tradeoffs';
 import { openCandidate, useReflux } from '@/state/reflux';
 import { SPACE, TOUCH } from '@/theme';
 import { Disclosure } from '@/ui/Disclosure';
+import { Stack } from '@/ui/Flex';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { Scroller } from '@/ui/Scroller';
@@ -72,7 +73,9 @@ function Comparison({ column, currentR }: { column: BoundedColumn; currentR?: nu
         )}
         <LimitSections column={column} />
         <Disclosure title={t('reflux.backwards.title')} testID="backwards">
-          <RefluxForStages column={column} />
+          <Stack gap="snug" onLayout={() => scrollRef.current?.scrollToEnd({ animated: false })}>
+            <RefluxForStages column={column} />
+          </Stack>
         </Disclosure>
       </Scroller>
       {isWide && <Scroller tabIndex={0}>{curve}</Scroller>}

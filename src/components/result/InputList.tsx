@@ -19,4 +19,4 @@ export function InputList({ spec, options }: { spec: Partial<Spec>; options: Col
   );
 }
 
-const styles = StyleSheet.create({ input: { minWidth: '32%', paddingRight: 2 } });
+const styles = StyleSheet.create({ input: { minWidth: '32%', paddingRight: 5 } });

@@ -9,7 +9,7 @@ export function FooterNote({ inset = 0 }: { inset?: number }) {
   const styles = useStyles();
   return (
     <View role="contentinfo" style={[styles.footer, { paddingBottom: inset }]}>
-      <Text variant="caption" tone="soft" testID="footer-note" style={styles.note}>
+      <Text variant="chrome" tone="soft" testID="footer-note" style={styles.note}>
         {t('common.footer')}
       </Text>
     </View>

@@ -48,7 +48,7 @@ export function TabShelf({ state, navigation, insets }: BottomTabBarProps) {
         <View style={[styles.pill, isCurrent && styles.currentPill]}>
           <Icon name={icon} tone={isCurrent ? 'onBright' : 'onShelf'} />
         </View>
-        <Text variant="caption" tone={isCurrent ? 'selection' : 'onShelf'}>
+        <Text variant="chrome" tone={isCurrent ? 'selection' : 'onShelf'}>
           {t(`tab.${id}`)}
         </Text>
       </Tappable>
@@ -88,7 +88,7 @@ const useStyles = themedStyles((palette) => ({
     paddingRight: SPACE.tight,
     backgroundColor: palette.shelf,
   },
-  tab: { alignItems: 'center', gap: 2, paddingVertical: 6, paddingHorizontal: 2 },
+  tab: { alignItems: 'center', gap: 2, paddingVertical: 6 },
   shelfTab: { flexGrow: 1, minWidth: '25%' },
   pill: {
     paddingVertical: SPACE.hair,

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { ANSWER_HEIGHT } from '@/components/result/AnswerStrip';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { SpecReading } from '@/lib/input/spec';
 import { symbolList } from '@/lib/quantities';
@@ -29,7 +30,9 @@ export function SpecErrors({ reading }: { reading: SpecReading }) {
 export function NoChartYet({ reading, height }: { reading: SpecReading; height: number }) {
   const t = useTranslate();
   const wrong = wrongFields(reading);
-  const style = { minHeight: height };
+  const isWide = useIsWide();
+  // On a phone the lower half of the chart's place is under the keypad.
+  const style = { minHeight: height, justifyContent: isWide ? 'center' : 'flex-start' } as const;
   if (wrong.length > 0) {
     const text = t('workbench.mend', { list: symbolList(wrong, t) });
     return <Placeholder title={t('workbench.mendTitle')} text={text} style={style} />;
@@ -42,7 +45,7 @@ export function NoChartYet({ reading, height }: { reading: SpecReading; height: 
       testID="hint"
       title={t('workbench.hintTitle')}
       text={t(isUntouched ? 'workbench.hint' : 'workbench.missing', { list })}
-      style={style}
+      style={isWide && style}
     >
       <Chip
         icon="book-open"

@@ -35,8 +35,8 @@ export function ChangesCard({ kind, changes }: { kind: 'inputs' | 'results'; cha
 }
 
 const useStyles = themedStyles((palette) => ({
-  row: { paddingVertical: 6, rowGap: 0 },
+  row: { paddingVertical: 6, rowGap: 0, columnGap: 12 },
   ruled: { borderTopWidth: 1, borderColor: palette.rule },
-  name: { flexGrow: 1, flexBasis: scaled(70) },
+  name: { flexGrow: 1, flexBasis: scaled(66) },
   value: { flexGrow: 2, flexBasis: scaled(84) },
 }));

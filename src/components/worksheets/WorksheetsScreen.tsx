@@ -16,17 +16,11 @@ import { BackupSheet } from './BackupSheet';
 import { UnreadableData } from './UnreadableData';
 import { WorksheetList } from './WorksheetList';
 
-export function WorksheetsScreen() {
+function ListScreen() {
   const t = useTranslate();
   const { records, isNewer } = useWorksheets();
   const { isNews } = useUnreadable();
   const [isBackingUp, setBackingUp] = useState(false);
-  // A worksheet opened from elsewhere has this screen under it, which is built once it shows.
-  const isFocused = useIsFocused();
-  const [hasShown, setShown] = useState(false);
-  if (isFocused && !hasShown) setShown(true);
-  if (!hasShown) return null;
-
   const backup = (
     <Chip
       icon="archive"
@@ -59,4 +53,12 @@ export function WorksheetsScreen() {
       {isBackingUp && <BackupSheet onClose={() => setBackingUp(false)} />}
     </Screen>
   );
+}
+
+/** A worksheet opened from elsewhere has this screen under it, which is built only once it shows. */
+export function WorksheetsScreen() {
+  const isFocused = useIsFocused();
+  const [hasShown, setShown] = useState(false);
+  if (isFocused && !hasShown) setShown(true);
+  return hasShown && <ListScreen />;
 }

@@ -53,7 +53,7 @@ export const app = {
     azeotropeBelow:
       'x_B is beyond the azeotrope at x = %{x}, where vapour and liquid are alike and no stage can pass. Raise x_B.',
     ambiguousComma: 'The comma in %{typed} can be read two ways. Type %{large} or %{small}.',
-    titleEmpty: 'Type a name for it.',
+    titleEmpty: 'Type a title.',
     titleLong: 'Use at most %{max} characters. This has %{length}.',
     flipSign: 'Change the sign of %{name}',
   },
@@ -105,7 +105,7 @@ export const app = {
     privacy: 'It works offline and has no account. All your data stays on this device.',
     settings: 'Settings',
     language: 'Language',
-    languages: { zh: '简体中文', en: 'English', device: 'As the device' },
+    languages: { zh: '简体中文', en: 'English', device: 'Match device' },
     appearance: 'Appearance',
     appearances: { auto: 'Automatic', light: 'Light', dark: 'Dark' },
     assumptions: 'Assumptions',

@@ -27,7 +27,7 @@ export const column = {
     stages: { theoretical: 'Theoretical stages', real: 'Real stages' },
     stage: 'Stage %{n}',
     ratio: 'R/R_min = %{ratio}',
-    ratioUnbounded: 'R/R_min: no minimum, any reflux works',
+    ratioUnbounded: 'R/R_min unbounded: R_min is 0',
     counts: {
       total: 'Whole stages: %{whole} with the reboiler, %{withoutReboiler} without.',
       partial:
@@ -80,7 +80,12 @@ export const column = {
     strip: 'Stripping',
     staircase: 'Stages',
     pinch: 'Pinch',
-    crossing: 'Crossing',
+    blocked: {
+      belowMinimum: 'Crossing',
+      noVapour: 'Lines meet at or under x_B',
+      atMinimum: 'Pinch',
+      nearMinimum: 'Pinch at R_min',
+    },
     previous: 'Previous stage',
     next: 'Next stage',
     feed: 'Feed',

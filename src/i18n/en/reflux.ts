@@ -14,7 +14,7 @@ export const reflux = {
   status: 'Status',
   stages: 'Stages',
   showRow: 'Show the row for R = %{R}',
-  saved: 'Stages saved on the row before',
+  saved: 'Stages saved vs the previous row',
   added: 'Vapour added, V′/F',
   stepped: 'Stages by stepping',
   gilliland: 'Gilliland’s estimate',
@@ -64,6 +64,8 @@ export const reflux = {
     found: 'The least reflux is R = %{R} (%{ratio}). It needs %{stages} stages.',
     needsMore: 'No reflux is enough: even R = %{max} needs %{stages} stages.',
     unworkable: 'No reflux is enough: even R = %{max} gives no feasible column.',
+    atPinch:
+      'Any workable reflux needs fewer. So many stages take an R that cannot be told from R_min: one part in a million above it needs only %{stages}.',
     needsFewer: 'Any workable reflux needs fewer: at most %{stages} stages, right above R_min.',
   },
 };

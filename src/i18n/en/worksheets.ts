@@ -45,7 +45,7 @@ export const worksheets = {
     why: 'Worksheets live only on this device. A backup file carries them to a new phone, or to a class.',
     all: 'Back up everything',
     allDetail: 'All worksheets and kept tables, in one file',
-    chain: 'Back up these',
+    chain: 'Back up revisions',
     restore: 'Restore from a file',
     restoreDetail: 'Adds what is new, and changes nothing else',
     restored: {

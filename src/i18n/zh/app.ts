@@ -45,7 +45,7 @@ export const app: typeof english = {
     azeotropeAbove: 'x_D 越过了恒沸点 x = %{x}。该处气液组成相同，梯级无法跨过，请减小 x_D。',
     azeotropeBelow: 'x_B 越过了恒沸点 x = %{x}。该处气液组成相同，梯级无法跨过，请增大 x_B。',
     ambiguousComma: '%{typed} 中的逗号有两种读法，请输入 %{large} 或 %{small}。',
-    titleEmpty: '请输入名称。',
+    titleEmpty: '请输入标题。',
     titleLong: '最多 %{max} 个字符，现有 %{length} 个。',
     flipSign: '切换 %{name} 的正负号',
   },

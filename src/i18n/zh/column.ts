@@ -29,7 +29,7 @@ export const column: typeof english = {
     stages: { theoretical: '理论板数', real: '实际板数' },
     stage: '第 %{n} 级',
     ratio: 'R/R_min = %{ratio}',
-    ratioUnbounded: 'R/R_min：回流比无下限，任意值均可',
+    ratioUnbounded: 'R_min 为 0，R/R_min 无穷大',
     counts: {
       total: '取整：含再沸器 %{whole} 块，不含再沸器 %{withoutReboiler} 块。',
       partial:
@@ -81,7 +81,12 @@ export const column: typeof english = {
     strip: '提馏段',
     staircase: '梯级',
     pinch: '夹点',
-    crossing: '与平衡线的交点',
+    blocked: {
+      belowMinimum: '与平衡线的交点',
+      noVapour: '交点不高于 x_B',
+      atMinimum: '夹点',
+      nearMinimum: 'R_min 时的夹点',
+    },
     previous: '上一级',
     next: '下一级',
     feed: '进料板',

@@ -41,7 +41,7 @@ export const reflux: typeof english = {
   lowEnd: {
     pinch: 'R 降到 R_min 时操作线触及平衡线，梯级在夹点处无限变小，板数趋于无穷。',
     vapour: '此塔没有夹点：R 降到 R_min 时提馏段先失去上升蒸气，曲线止于有限板数 %{stages}。',
-    zero: '此塔没有夹点：y* 已达到 x_D，故 R_min 为 0，曲线止于有限板数 %{stages}。',
+    zero: '此塔没有夹点：y* 已高于 x_D，故 R_min 为 0，曲线止于有限板数 %{stages}。',
   },
   highEnd: 'R 增大时操作线趋近对角线，梯级不能再变大，板数趋于 %{stages}。',
   highEndOverCap: '即使全回流也需要 200 块以上（N_min = %{Nmin}），无法画出板数。',
@@ -59,6 +59,8 @@ export const reflux: typeof english = {
     found: '回流比至少为 R = %{R}（%{ratio}），此时板数为 %{stages}。',
     needsMore: '板数不够：即使 R = %{max} 也需要 %{stages} 块。',
     unworkable: '无解：即使 R = %{max}，此分离也不可行。',
+    atPinch:
+      '这么多板对应的 R 与 R_min 已无法区分：R 只比 R_min 大百万分之一时，也只需 %{stages} 块。',
     needsFewer: '任何可行的回流比都用不了这么多板：R 紧靠 R_min 时也只需 %{stages} 块。',
   },
 };

@@ -70,7 +70,7 @@ export function minimumReflux(
 
   let governs: RefluxLimit['governs'] = 'feedPinch';
   if (tangentPinch) governs = 'tangentPinch';
-  else if (floor === 0) governs = 'zero';
+  else if (floor === 0 && feedPinch.R < 0) governs = 'zero';
   else if (excess(vapourLimit, feedPinch.R) > 0) governs = 'vapour';
 
   const reachable = equilibrium.barrierWithin(separation.xB, separation.xD) === null;
@@ -78,4 +78,9 @@ export function minimumReflux(
     Rmin: reachable ? (tangentPinch?.R ?? floor) : Infinity,
     limit: { governs, feedPinch, tangentPinch, vapourLimit },
   };
+}
+
+/** Where the lines touch the curve at minimum reflux. Null where no pinch sets Rmin. */
+export function governingPinch({ governs, feedPinch, tangentPinch }: RefluxLimit): Point | null {
+  return governs === 'feedPinch' ? feedPinch : tangentPinch;
 }

@@ -44,6 +44,7 @@ test.each([
   [TEXTBOOK, 'feedPinch'],
   [VAPOUR_LIMITED, 'vapour'],
   [NO_MINIMUM, 'zero'],
+  [{ ...NO_MINIMUM, alpha: 4, xD: 0.8 }, 'feedPinch'],
 ])('the result names the limit that governs Rmin (%#)', (spec, governs) => {
   expect(solveColumn(spec).limit.governs).toBe(governs);
 });

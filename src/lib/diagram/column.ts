@@ -11,7 +11,7 @@ import type { Diagram } from '../plot/layout';
 import { dots, line, type Mark } from '../plot/marks';
 import { composition, decimal, pointText } from '../text/format';
 import type { Translate } from '../text/message';
-import { curveCrossings } from './crossings';
+import { blockingPoints } from './crossings';
 import { equilibriumMarks, onDiagonal, squareDiagram, targetMarks } from './square';
 import { selectionMarks, stageNumbers, staircaseMark } from './steps';
 
@@ -62,7 +62,7 @@ export function columnDiagram(
   selected: number | null = null
 ): Diagram {
   const { spec, result } = calculation;
-  const { status, totalStages, feedStage } = result;
+  const { status, obstacle, totalStages, feedStage } = result;
   const marks = [
     ...equilibriumMarks(calculation, t),
     ...lineMarks(spec, result, t),
@@ -78,10 +78,10 @@ export function columnDiagram(
     return squareDiagram([...marks, ...steppedMarks(calculation, selected, t)], description, t);
   }
 
-  const crossings = curveCrossings(calculation);
-  const name = t(status === 'pinch' ? 'chart.pinch' : 'chart.crossing');
+  const crossings = blockingPoints(calculation);
   const spoken = [t('chart.spokenLines', { status: t(`status.${status}`) })];
-  if (crossings.length > 0) {
+  if (crossings.length > 0 && obstacle && obstacle !== 'hardSeparation') {
+    const name = t(`chart.blocked.${obstacle}`);
     marks.push({ ...dots('warning', crossings, 4.5, name), id: 'crossing' });
     spoken.push(t('common.labelled', { label: name, text: crossings.map(pointText).join(', ') }));
   }

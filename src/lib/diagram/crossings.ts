@@ -1,30 +1,32 @@
 import type { Calculation } from '../calculation';
-import { equilibriumOf, findRoots, type Point, type RefluxLimit } from '../column';
+import { cascadeOf, findRoots, governingPinch, operatingVapour, type Point } from '../column';
 import { contains, UNIT_SQUARE } from '../plot/viewport';
 import { pointText } from '../text/format';
 import { type Message, message } from '../text/message';
 
-/** Where the lines touch the curve at minimum reflux. Null where no pinch sets Rmin. */
-export function governingPinch({ governs, feedPinch, tangentPinch }: RefluxLimit): Point | null {
-  return governs === 'feedPinch' ? feedPinch : tangentPinch;
-}
-
-/** Where the operating lines run into the equilibrium curve, which no staircase can pass. */
-export function curveCrossings({ spec, options, result }: Calculation): Point[] {
+/**
+ * What stops the staircase: where the operating lines run into the equilibrium curve, or, without
+ * vapour in the lower section, where they meet at or under xB.
+ */
+export function blockingPoints({ spec, options, result }: Calculation): Point[] {
   const { status, obstacle, limit, lines } = result;
   if (status === 'feasible' || obstacle === 'hardSeparation') return [];
   if (status === 'pinch') return [governingPinch(limit) ?? []].flat();
+  if (lines.xInt === null || lines.yInt === null) return [];
+  const meeting = { x: lines.xInt, y: lines.yInt };
+  if (obstacle === 'noVapour') return contains(UNIT_SQUARE, meeting) ? [meeting] : [];
 
-  const equilibrium = equilibriumOf(spec, options);
-  const { rectSlope, rectIntercept, stripSlope, stripIntercept, xInt } = lines;
-  const hasStripping = obstacle !== 'noVapour' && stripSlope !== null && stripIntercept !== null;
-  const lineAt = (x: number) =>
-    Math.min(rectSlope * x + rectIntercept, hasStripping ? stripSlope * x + stripIntercept : 1);
+  const cascade = cascadeOf(spec, result.balance, options);
+  const lineAt = (x: number) => operatingVapour(cascade.lines, x);
   // The lines lie over the curve at a pinch, so a crossing lies on each side of one.
-  const pinches = [limit.feedPinch.x, limit.tangentPinch?.x ?? spec.xD, xInt ?? spec.xD];
-  const breaks = [0, ...pinches.filter((x) => x > 0 && x < spec.xD), spec.xD].sort((a, b) => a - b);
-  const roots = findRoots((x) => lineAt(x) - equilibrium.vapour(x), breaks);
-  return roots.map((x) => ({ x, y: lineAt(x) }));
+  const pinches = [limit.feedPinch, limit.tangentPinch ?? meeting, meeting].map(({ x }) => x);
+  const breaks = [spec.xB, ...pinches.filter((x) => x > spec.xB && x < spec.xD), spec.xD].sort(
+    (a, b) => a - b
+  );
+  return findRoots((x) => lineAt(x) - cascade.equilibrium.vapour(x), breaks).map((x) => ({
+    x,
+    y: lineAt(x),
+  }));
 }
 
 /** Says what the chart cannot show: that the q-line and the rectifying line do not meet on it. */

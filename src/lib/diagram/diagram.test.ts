@@ -21,7 +21,7 @@ import { diagramScene } from '../plot/layout';
 import { contains, moveView, UNIT_SQUARE } from '../plot/viewport';
 import { withLimits } from '../reflux/limits';
 import { columnDiagram } from './column';
-import { curveCrossings, offChartMessage } from './crossings';
+import { blockingPoints, offChartMessage } from './crossings';
 import { minimumRefluxDiagram } from './limits';
 import { refluxCurve } from './refluxCurve';
 import { closeUpOf, nearestStage, stepCorners } from './steps';
@@ -85,7 +85,7 @@ test.each([
   [{ ...TEXTBOOK, R: 0.8 }, {}],
   [{ ...ETHANOL_COLUMN, R: 0.9 }, { table: ETHANOL_WATER }],
 ])('too little reflux is flagged where the lines cut the curve (%#)', (spec, options) => {
-  const crossings = curveCrossings(calculate(spec, options));
+  const crossings = blockingPoints(calculate(spec, options));
   expect(crossings).toHaveLength(2);
   for (const { x, y } of crossings) expect(y).toEqual(near(equilibriumOf(spec, options).vapour(x)));
 });

@@ -1,10 +1,9 @@
-import { totalRefluxLines } from '../column';
+import { governingPinch, totalRefluxLines } from '../column';
 import type { Diagram } from '../plot/layout';
 import { dots } from '../plot/marks';
 import { type BoundedColumn, highEndMessage, lowEndMessage } from '../reflux/limits';
 import type { Translate } from '../text/message';
 import { lineMarks, trayCurveMarks } from './column';
-import { governingPinch } from './crossings';
 import { equilibriumMarks, squareDiagram, targetMarks } from './square';
 import { stageNumbers, staircaseMark } from './steps';
 

@@ -1,4 +1,4 @@
-import { type Candidate, MAX_STAGES, type Point, solveAtReflux } from '../column';
+import { type Candidate, governingPinch, MAX_STAGES, type Point, solveAtReflux } from '../column';
 import type { Diagram } from '../plot/layout';
 import { dots, label, line, type Mark } from '../plot/marks';
 import type { Viewport } from '../plot/viewport';
@@ -7,7 +7,6 @@ import { USUAL_MULTIPLES } from '../reflux/suggestion';
 import { decimal } from '../text/format';
 import { message, sentences, type Translate } from '../text/message';
 import { equalityText, inputTerm, quantityTerm } from '../working/entry';
-import { governingPinch } from './crossings';
 
 type Trial = Pick<Candidate, 'R' | 'totalStages'>;
 

@@ -1,6 +1,7 @@
 import type { Calculation } from '../calculation';
 import {
   type Column,
+  governingPinch,
   lowestWorkableReflux,
   solveAtReflux,
   type Staircase,
@@ -32,10 +33,10 @@ export function withLimits(column: Column): BoundedColumn {
 
 /** What the count does as R falls to Rmin, and why. */
 export function lowEndMessage({ limit, nearMinimum }: BoundedColumn): Message {
-  if (limit.governs !== 'vapour' && limit.governs !== 'zero') return message('reflux.lowEnd.pinch');
+  if (governingPinch(limit)) return message('reflux.lowEnd.pinch');
   const { totalStages } = nearMinimum.result;
   const stages = totalStages === null ? message('reflux.overCap') : decimal(totalStages);
-  return message(`reflux.lowEnd.${limit.governs}`, { stages });
+  return message(`reflux.lowEnd.${limit.governs === 'zero' ? 'zero' : 'vapour'}`, { stages });
 }
 
 export function highEndMessage({ totalReflux, Nmin }: BoundedColumn): Message {

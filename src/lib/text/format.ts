@@ -1,4 +1,4 @@
-import { PINCH_BAND } from '../column';
+import { PINCH_BAND, withoutDust } from '../column';
 
 const DECIMALS = 4;
 export const TYPED_DECIMALS = 6;
@@ -11,7 +11,7 @@ export function fixed(value: number, decimals = DECIMALS): string {
   return value < 0 && Number(text) !== 0 ? `−${text}` : text;
 }
 
-function trimmed(text: string): string {
+export function trimmed(text: string): string {
   return text.includes('.') ? text.replace(/\.?0+$/, '') : text;
 }
 
@@ -36,6 +36,11 @@ export function composition(value: number): string {
 /** R/Rmin, which reads 1.0000 only inside the pinch band. */
 export function refluxRatio(ratio: number): string {
   return Math.abs(ratio - 1) <= PINCH_BAND * (1 + 1e-7) ? fixed(1) : apartFrom(1, ratio);
+}
+
+/** A lower bound, rounded up so that it still holds when it is typed in. */
+export function roundedUp(value: number, decimals = DECIMALS): string {
+  return fixed(Math.ceil(withoutDust(value * 10 ** decimals)) / 10 ** decimals, decimals);
 }
 
 /** The value as someone typed it, or null if it has more decimals than a field takes. */

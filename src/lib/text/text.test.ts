@@ -1,5 +1,5 @@
 import { fileName } from './fileName';
-import { composition, decimal, exactText, lineEquation, refluxRatio } from './format';
+import { composition, decimal, exactText, lineEquation, refluxRatio, roundedUp } from './format';
 import { notation, plain, runsOf } from './notation';
 import { rowsToText } from './rows';
 import { matcherFor } from './search';
@@ -28,6 +28,10 @@ test('R/Rmin reads 1.0000 only inside the pinch band', () => {
     '1.0000',
     '1.000002',
   ]);
+});
+
+test('a lower bound is rounded up, but not by dust', () => {
+  expect([1.3214286, 1.1000000000000003].map((R) => roundedUp(R))).toEqual(['1.3215', '1.1000']);
 });
 
 test('exact text has no exponent', () => {

@@ -1,10 +1,10 @@
 import type { MessageKey } from '@/i18n';
 
 import { formatQuantity, isQuantity, type Quantity, symbolOf, unitOf } from '../quantities';
-import { asTyped, decimal } from '../text/format';
+import { asTyped, decimal, fixed, trimmed } from '../text/format';
 import { type Message, message, type MessageValues, type Translate } from '../text/message';
 import { notation } from '../text/notation';
-import { type Expression, parseExpression } from './expression';
+import { evaluate, type Expression, parseExpression, variablesIn } from './expression';
 import { flatten, joined, type Piece, typeset } from './typeset';
 
 /** A number as the working shows it. */
@@ -93,10 +93,36 @@ export function remark(text: MessageKey | Message, values?: MessageValues): Entr
   return { kind: 'remark', text: typeof text === 'string' ? message(text, values) : text };
 }
 
+/** How closely a calculator must get the result from the numbers as they are printed. */
+const REPRODUCED = 0.01;
+const MORE_DECIMALS = [6, 8, 10, 12];
+
+/** The terms as usual, or with more decimals where those would lead a reader to another result. */
+function numbersFor({ formula, terms, result }: Step): (name: string) => string {
+  const usual = (name: string) => terms[name]?.text ?? name;
+  const longer = MORE_DECIMALS.map(
+    (decimals) => (name: string) => trimmed(fixed(terms[name]?.value ?? NaN, decimals))
+  );
+  const reproduces = (show: typeof usual) => {
+    const printed = variablesIn(formula).map((name) => [
+      name,
+      Number(show(name).replace('−', '-')),
+    ]);
+    const miss = Math.abs(evaluate(formula, Object.fromEntries(printed)) - result.value);
+    const lastDigit = 10 ** -(result.text.split('.')[1]?.length ?? 0);
+    return (
+      miss <=
+      Math.max(lastDigit, REPRODUCED * Math.min(Math.abs(result.value), Math.abs(1 - result.value)))
+    );
+  };
+  return [usual, ...longer].find(reproduces) ?? usual;
+}
+
 /** What follows each equals sign of a step: the symbols, the numbers put in, and the result. */
-export function sidesOf({ formula, terms, result }: Step): Piece[][] {
+export function sidesOf(shown: Step): Piece[][] {
+  const { formula, terms, result } = shown;
   const symbols = typeset(formula, (name) => terms[name]?.symbol ?? name, '·');
-  const numbers = typeset(formula, (name) => terms[name]?.text ?? name, ' × ');
+  const numbers = typeset(formula, numbersFor(shown), ' × ');
   const amount = [amountText(result)];
   return typeof formula === 'object' ? [symbols, numbers, amount] : [symbols, amount];
 }

@@ -1,5 +1,10 @@
-import { type Column, gillilandEstimate, hasRealTrays, type Stage } from '../column';
-import { governingPinch } from '../diagram/crossings';
+import {
+  type Column,
+  gillilandEstimate,
+  governingPinch,
+  hasRealTrays,
+  type Stage,
+} from '../column';
 import { type BoundedColumn, highEndMessage, lowEndMessage } from '../reflux/limits';
 import { pointText } from '../text/format';
 import { message } from '../text/message';

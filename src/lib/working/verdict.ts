@@ -1,6 +1,6 @@
 import type { Calculation } from '../calculation';
 import { type ColumnOptions, hasRealTrays, MAX_REFLUX, MAX_STAGES, stageCounts } from '../column';
-import { decimal, refluxRatio } from '../text/format';
+import { decimal, refluxRatio, roundedUp } from '../text/format';
 import { listOf, type Message, message, type Translate } from '../text/message';
 
 /** R/Rmin as a figure, or in words when Rmin is 0. */
@@ -23,7 +23,7 @@ export function countMessages(totalStages: number, options: ColumnOptions): Mess
 export function obstacleMessages({ result }: Calculation): Message[] {
   const { obstacle, Rmin, Nmin } = result;
   if (!obstacle) return [];
-  const values = { Rmin: decimal(Rmin), Nmin: decimal(Nmin), cap: MAX_STAGES, max: MAX_REFLUX };
+  const values = { Rmin: roundedUp(Rmin), Nmin: decimal(Nmin), cap: MAX_STAGES, max: MAX_REFLUX };
   let remedy: 'raiseAbove' | 'raise' | 'ease' | 'outOfRange' = 'raiseAbove';
   if (obstacle === 'hardSeparation') remedy = 'ease';
   else if (Rmin >= MAX_REFLUX) remedy = 'outOfRange';

@@ -9,6 +9,7 @@ import {
   exerciseSpec,
   forAll,
   NO_MINIMUM,
+  TALL,
   TEXTBOOK,
   VAPOUR_LIMITED,
 } from '@test/support/columns';
@@ -91,6 +92,13 @@ test('a sliver of a last stage is said not to count', () => {
   const calculation = calculate({ alpha: 1.5, zF: 0.5, xD: 0.99, xB: 0.01, q: 1, R: 5.41258 });
   expect(textOf(stageEntries(calculation, calculation.result.stages[40]))).toMatch(
     /0\.0000447[^]*whole count is 40/
+  );
+});
+
+test('numbers are put in with enough digits to give the result', () => {
+  const calculation = calculate(TALL);
+  expect(textOf(stageEntries(calculation, calculation.result.stages[152]))).toContain(
+    '(0.010537 − 0.01) / (0.010537 − 0.009604) = 0.5751'
   );
 });
 

@@ -1,0 +1,2 @@
+/** On a phone, the modal itself takes Back. */
+export function useCloseOnBack(): void {}
