@@ -25,9 +25,9 @@ export function ProblemScreen() {
   const options = useDraft((draft) => draft.options);
   const [isPicking, setPicking] = useState(false);
   const [newest, setNewest] = useState<GivenKind | null>(null);
-  const reading = useMemo(() => readProblem(givens, options), [givens, options]);
-  // The long list follows a keystroke's first paint, which has the six.
-  const listed = useDeferredValue(reading);
+  // The digit shows first, and a further one can cut the solve's render short.
+  const settled = useDeferredValue(givens);
+  const reading = useMemo(() => readProblem(settled, options), [settled, options]);
   const clashing = reading.conflicts.flatMap((conflict) =>
     conflict.givens.map((quantity) => reading.stated.get(quantity)?.kind)
   );
@@ -88,7 +88,7 @@ export function ProblemScreen() {
           second={
             <>
               <ColumnStatus reading={reading} />
-              <DerivedValues reading={listed} />
+              <DerivedValues reading={reading} />
             </>
           }
         />

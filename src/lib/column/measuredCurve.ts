@@ -12,7 +12,9 @@ export function tablePoints({ x, y }: EquilibriumTable): Point[] {
 }
 
 /** Equilibrium along a monotone cubic through measured points and the two pure components. */
-export class MeasuredCurve implements Equilibrium {
+class MeasuredCurve implements Equilibrium {
+  /** Each x strictly between 0 and 1 at which the curve meets the diagonal, rising. */
+  readonly azeotropes: readonly number[];
   private readonly cubic: MonotoneCubic;
   private readonly bends: number[];
 
@@ -20,6 +22,9 @@ export class MeasuredCurve implements Equilibrium {
     const mixtures = tablePoints(table).filter(({ x }) => x > 0 && x < 1);
     this.cubic = new MonotoneCubic([{ x: 0, y: 0 }, ...mixtures, { x: 1, y: 1 }]);
     this.bends = this.cubic.bends();
+    this.azeotropes = this.crossings(1, -1, 0)
+      .map(({ x }) => x)
+      .filter((x) => x > 0 && x < 1);
   }
 
   vapour(x: number): number {
@@ -46,14 +51,7 @@ export class MeasuredCurve implements Equilibrium {
 
   barrierWithin(low: number, high: number): number | null {
     if (this.vapour(low) <= low) return low;
-    return this.azeotropes().find((x) => x >= low && x <= high) ?? null;
-  }
-
-  /** Each x strictly between 0 and 1 at which the curve meets the diagonal, rising. */
-  azeotropes(): number[] {
-    return this.crossings(1, -1, 0)
-      .map(({ x }) => x)
-      .filter((x) => x > 0 && x < 1);
+    return this.azeotropes.find((x) => x >= low && x <= high) ?? null;
   }
 
   /** The measured points on either side of x. */
@@ -72,6 +70,15 @@ export class MeasuredCurve implements Equilibrium {
     const breaks = [...this.bends, ...turns].sort((a, b) => a - b);
     return findRoots(f, breaks).map((x) => ({ x, y: this.vapour(x) }));
   }
+}
+
+const curves = new WeakMap<EquilibriumTable, MeasuredCurve>();
+
+/** A table's curve is built once, so a table must not be changed in place. */
+export function measuredCurve(table: EquilibriumTable): MeasuredCurve {
+  const curve = curves.get(table) ?? new MeasuredCurve(table);
+  curves.set(table, curve);
+  return curve;
 }
 
 /** The boiling temperature of a liquid. It is null beyond the points that have one. */

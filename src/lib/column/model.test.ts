@@ -15,7 +15,7 @@ import { near } from '@test/support/near';
 import {
   boilingCurve,
   liquidAt,
-  MeasuredCurve,
+  measuredCurve,
   minimumStages,
   refluxForStages,
   solveColumn,
@@ -48,7 +48,7 @@ describe('a table', () => {
   });
 
   test('is read in both directions, through its points', () => {
-    const curve = new MeasuredCurve(ETHANOL_WATER);
+    const curve = measuredCurve(ETHANOL_WATER);
     expect(ETHANOL_WATER.x.map((x) => curve.vapour(x))).toEqual(ETHANOL_WATER.y);
     forAll(fc.integer({ min: 1, max: 999_999 }), (n) => {
       expect(liquidAt(curve, curve.vapour(n / 1e6))).toEqual(near(n / 1e6));
@@ -64,7 +64,7 @@ describe('a table', () => {
   test('has an Rmin at which the lines just clear the curve', () => {
     const tables = fc.constantFrom(ETHANOL_WATER, MIRRORED, BENZENE_TOLUENE);
     forAll(fc.tuple(exerciseSpec, tables), ([spec, table]) => {
-      const curve = new MeasuredCurve(table);
+      const curve = measuredCurve(table);
       const { Rmin } = solveColumn(spec, { table });
       fc.pre(Rmin > 0.01 && Rmin < 500);
       const clears = (R) => {
@@ -83,7 +83,7 @@ describe('a table', () => {
   });
 
   test('cannot be stepped across its azeotrope', () => {
-    expect(new MeasuredCurve(ETHANOL_WATER).barrierWithin(0.02, 0.95)).toEqual(near(0.8943));
+    expect(measuredCurve(ETHANOL_WATER).barrierWithin(0.02, 0.95)).toEqual(near(0.8943));
     const beyond = { ...ETHANOL_COLUMN, xD: 0.95, R: 1000 };
     expect(solveColumn(beyond, { table: ETHANOL_WATER }).status).toBe('insufficient');
   });

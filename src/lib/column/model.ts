@@ -1,10 +1,10 @@
 import { ConstantVolatility } from './constantVolatility';
 import type { Equilibrium } from './equilibrium';
-import { MeasuredCurve } from './measuredCurve';
+import { measuredCurve } from './measuredCurve';
 import type { ColumnOptions, Stage } from './types';
 
 export function equilibriumOf({ alpha }: { alpha: number }, options?: ColumnOptions): Equilibrium {
-  return options?.table ? new MeasuredCurve(options.table) : new ConstantVolatility(alpha);
+  return options?.table ? measuredCurve(options.table) : new ConstantVolatility(alpha);
 }
 
 export type StageRole = 'condenser' | 'tray' | 'reboiler';

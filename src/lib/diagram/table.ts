@@ -1,4 +1,4 @@
-import { type EquilibriumTable, MeasuredCurve } from '../column';
+import { type EquilibriumTable, measuredCurve } from '../column';
 import type { Diagram } from '../plot/layout';
 import { composition } from '../text/format';
 import { type Message, message, type Translate } from '../text/message';
@@ -11,7 +11,7 @@ export function tableDiagram(table: EquilibriumTable, t: Translate): Diagram {
 
 /** What to say of a table beside its plot. */
 export function tableMessages(table: EquilibriumTable): Message[] {
-  const [azeotrope] = new MeasuredCurve(table).azeotropes();
+  const [azeotrope] = measuredCurve(table).azeotropes;
   return [
     message('model.table.read', { points: table.x.length }),
     ...(table.t ? [message('model.table.withTemperatures')] : []),

@@ -4,7 +4,7 @@ import {
   MAX_ALPHA,
   MAX_Q,
   MAX_REFLUX,
-  MeasuredCurve,
+  measuredCurve,
   type Separation,
   type Spec,
   withoutDust,
@@ -90,10 +90,10 @@ function orderErrors(values: Partial<Spec>): Errors {
 /** No staircase crosses an azeotrope, so each product must lie on the feed's side of it. */
 function azeotropeErrors({ zF, xD, xB }: Partial<Spec>, table: EquilibriumTable): Errors {
   if (zF === undefined) return {};
-  const curve = new MeasuredCurve(table);
+  const curve = measuredCurve(table);
   if (curve.vapour(zF) <= zF) return { zF: message('input.feedNotVolatile') };
   const errors: Errors = {};
-  for (const x of curve.azeotropes()) {
+  for (const x of curve.azeotropes) {
     const at = { x: composition(x) };
     if (x > zF && x <= (xD ?? 0)) errors.xD ??= message('input.azeotropeAbove', at);
     if (x < zF && x >= (xB ?? 1)) errors.xB = message('input.azeotropeBelow', at);

@@ -3,7 +3,7 @@ import type { Quantity, Values } from '../quantities';
 import { evaluate, type Expression } from '../working/expression';
 import { isolate } from './isolate';
 import { forwardValue, membersOf, type Relation } from './relation';
-import { type Solved, solveTogether } from './simultaneous';
+import { rowOf, type Solved, solveTogether } from './simultaneous';
 
 /** How one quantity follows from known ones. It can be run again on other numbers. */
 export interface Deduction {
@@ -30,7 +30,9 @@ export function deductionBy(relation: Relation, quantity: Quantity): Deduction |
 /** From relations solved together, less those that the answer does not need. */
 export function deductionFrom({ quantity, relations: used }: Solved, known: Values): Deduction {
   const solve = (some: Relation[], values: Values) =>
-    solveTogether(some, values).find((solved) => solved.quantity === quantity)?.value;
+    solveTogether(some.map((relation) => rowOf(relation, values))).find(
+      (solved) => solved.quantity === quantity
+    )?.value;
   const relations = used.reduce((kept, relation) => {
     const fewer = kept.filter((other) => other !== relation);
     return solve(fewer, known) === undefined ? kept : fewer;

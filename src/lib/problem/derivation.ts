@@ -1,5 +1,5 @@
 import type { ColumnOptions } from '../column';
-import type { Quantity, Values } from '../quantities';
+import { QUANTITIES, type Quantity, type Values } from '../quantities';
 import { type Deduction, deductionBy, deductionFrom } from './deduction';
 import { brokenOrder, isBeyondAzeotrope, isPossible } from './possible';
 import {
@@ -11,7 +11,7 @@ import {
   soleUnknown,
 } from './relation';
 import { RELATIONS } from './relations';
-import { solveTogether } from './simultaneous';
+import { type LinearRow, rowOf, solveTogether } from './simultaneous';
 
 /** Why the quantities in `givens` cannot all be as stated. */
 export type Conflict = { givens: Quantity[]; quantity: Quantity; value: number } & (
@@ -20,6 +20,13 @@ export type Conflict = { givens: Quantity[]; quantity: Quantity; value: number }
   | { kind: 'order'; lower: Quantity; upper: Quantity }
   /** `other` is what the rest make it, or null where they leave it without a value. */
   | { kind: 'disagree'; other: number | null }
+);
+
+const RELATIONS_OF = new Map(
+  QUANTITIES.map((quantity) => [
+    quantity,
+    RELATIONS.filter((relation) => membersOf(relation).includes(quantity)),
+  ])
 );
 
 interface Made extends Deduction {
@@ -43,7 +50,9 @@ export class Derivation {
   readonly conflicts: Conflict[];
   private readonly assumed: Set<Assumption | undefined>;
   /** The relations that may yet give something. */
-  private open: Set<Relation>;
+  private readonly open: Set<Relation>;
+  /** Each open relation with the known values put in, kept until it gains another. */
+  private readonly rows: Map<Relation, LinearRow>;
 
   constructor(
     readonly options: ColumnOptions,
@@ -54,6 +63,7 @@ export class Derivation {
     this.conflicts = [...(start?.conflicts ?? [])];
     this.assumed = new Set(start?.assumed);
     this.open = new Set(start?.open ?? RELATIONS);
+    this.rows = new Map(start?.rows);
   }
 
   give(quantity: Quantity, value: number): void {
@@ -121,6 +131,11 @@ export class Derivation {
       this.conflicts.push({ kind: 'order', quantity, value, lower, upper, givens });
     } else {
       this.values[quantity] = value;
+      for (const relation of RELATIONS_OF.get(quantity) ?? []) {
+        this.rows.delete(relation);
+        if (membersOf(relation).every((member) => member in this.values))
+          this.open.delete(relation);
+      }
     }
     return quantity in this.values;
   }
@@ -163,13 +178,13 @@ export class Derivation {
   }
 
   private deduceFromSeveral(): boolean {
+    const rows: LinearRow[] = [];
     for (const relation of this.open) {
-      if (membersOf(relation).every((member) => member in this.values)) this.open.delete(relation);
+      const row = this.rows.get(relation) ?? rowOf(relation, this.values);
+      this.rows.set(relation, row);
+      if (row.coefficients.size > 0 && this.isUsable(relation)) rows.push(row);
     }
-    const usable = [...this.open].filter((relation) => relation.formula && this.isUsable(relation));
-    return solveTogether(usable, this.values).some((solved) =>
-      this.carryOut(deductionFrom(solved, this.values))
-    );
+    return solveTogether(rows).some((solved) => this.carryOut(deductionFrom(solved, this.values)));
   }
 
   private deduceAll(): void {

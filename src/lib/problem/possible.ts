@@ -1,4 +1,4 @@
-import { type ColumnOptions, MeasuredCurve } from '../column';
+import { type ColumnOptions, measuredCurve } from '../column';
 import { RISING_PAIRS } from '../input/spec';
 import { measureOf, type Quantity, type Values } from '../quantities';
 
@@ -72,7 +72,7 @@ export function isBeyondAzeotrope(
   { table }: ColumnOptions
 ): boolean {
   const isStream = quantity === 'zF' || quantity === 'xD' || quantity === 'xB';
-  return !!table && isStream && new MeasuredCurve(table).vapour(x) <= x;
+  return !!table && isStream && measuredCurve(table).vapour(x) <= x;
 }
 
 /** How far a rounded q may lie on the wrong side of 1 or 0. */

@@ -7,7 +7,7 @@ import type { Relation } from './relation';
  * An equation that is linear in its columns. A column is a product of unknowns, such as "D xD",
  * taken as an unknown of its own. The empty product is the constant.
  */
-interface LinearRow {
+export interface LinearRow {
   coefficients: Map<string, number>;
   from: Set<Relation>;
 }
@@ -23,7 +23,7 @@ function addTo(coefficients: Map<string, number>, column: string, amount: number
   else coefficients.set(column, sum);
 }
 
-function rowOf(relation: Relation, values: Values): LinearRow {
+export function rowOf(relation: Relation, values: Values): LinearRow {
   const coefficients = new Map<string, number>();
   for (const { coefficient, factors } of expansionOf(relation)) {
     let amount = coefficient;
@@ -80,7 +80,7 @@ function solvedBy({ coefficients, from }: LinearRow): Solved[] {
 }
 
 /** A row can help only if each product in it is in another row too, which could cancel it. */
-function worthCombining(rows: LinearRow[]): LinearRow[] {
+function worthCombining(rows: readonly LinearRow[]): LinearRow[] {
   const owners = new Map<string, LinearRow | null>();
   for (const row of rows) {
     for (const column of row.coefficients.keys()) {
@@ -88,14 +88,17 @@ function worthCombining(rows: LinearRow[]): LinearRow[] {
     }
   }
   const useless = new Set(owners.values());
-  return rows.filter((row) => row.coefficients.size > 0 && !useless.has(row));
+  const kept = rows.filter((row) => row.coefficients.size > 0 && !useless.has(row));
+  return kept.length < rows.length ? worthCombining(kept) : kept;
 }
 
 /** The unknowns that the relations settle, by Gauss–Jordan elimination. Shortest working first. */
-export function solveTogether(relations: readonly Relation[], values: Values): Solved[] {
-  const all = relations.map((relation) => rowOf(relation, values));
+export function solveTogether(all: readonly LinearRow[]): Solved[] {
   const found = all.flatMap(solvedBy);
-  const rows = worthCombining(all);
+  const rows = worthCombining(all).map(({ coefficients, from }) => ({
+    coefficients: new Map(coefficients),
+    from: new Set(from),
+  }));
   for (const pivot of rows) {
     const column = [...pivot.coefficients.keys()].find((each) => each !== CONSTANT);
     if (column === undefined) continue;

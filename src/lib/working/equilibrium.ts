@@ -1,4 +1,4 @@
-import { type ColumnOptions, type EquilibriumTable, MeasuredCurve } from '../column';
+import { type ColumnOptions, type EquilibriumTable, measuredCurve } from '../column';
 import { pointText } from '../text/format';
 import type { Message } from '../text/message';
 import { type Entry, inputTerm, leadsToText, remark, statement, step, type Term } from './entry';
@@ -11,7 +11,7 @@ export interface CurveSource {
 }
 
 export function neighboursRemark(table: EquilibriumTable, x: number): Entry {
-  const [below, above] = new MeasuredCurve(table).neighbours(x);
+  const [below, above] = measuredCurve(table).neighbours(x);
   return remark('working.neighbours', { below: pointText(below), above: pointText(above) });
 }
 
