@@ -75,6 +75,7 @@ export type Face = 'heading' | 'text' | 'textBold' | 'number' | 'numberBold';
 /** Face, size and line height. Fields are 17 because iPhones zoom in on anything under 16. */
 export const TYPE_SCALE = {
   title: ['heading', 25, 32],
+  subtitle: ['heading', 21, 28],
   heading: ['heading', 18, 24],
   body: ['text', 15, 22],
   strong: ['textBold', 15, 20],
@@ -91,7 +92,11 @@ export const TYPE_SCALE = {
 export type Variant = keyof typeof TYPE_SCALE;
 
 /** Titles, tabs and the footer never scroll away, so large text grows them only this far. */
-export const MAX_SCALE: Partial<Record<Variant, number>> = { title: 1.1, chrome: 1.25 };
+export const MAX_SCALE: Partial<Record<Variant, number>> = {
+  title: 1.1,
+  subtitle: 1.25,
+  chrome: 1.25,
+};
 
 export function hardShadow(offset: number, colour: string) {
   return { boxShadow: `${offset}px ${offset}px 0px ${colour}` };

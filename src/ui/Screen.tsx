@@ -41,7 +41,9 @@ export function Screen({ title, children, onBack, tools, testID }: Props) {
           <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} testID="back" />
         )}
         <Stack fill>
-          <Heading level={1}>{title}</Heading>
+          <Heading level={1} variant={onBack ? 'subtitle' : 'title'}>
+            {title}
+          </Heading>
         </Stack>
         {tools}
       </Row>

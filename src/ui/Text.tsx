@@ -23,7 +23,7 @@ const SUBSCRIPT_STYLES = StyleSheet.create(
   mapValues(TYPE_SCALE, ([, size]) => ({ ...SUBSCRIPT_SHIFT, fontSize: fontLength(size * 0.75) }))
 );
 
-export const useTones = themedStyles((palette) => mapValues(palette, (color) => ({ color })));
+const useTones = themedStyles((palette) => mapValues(palette, (color) => ({ color })));
 
 interface Props extends Omit<TextProps, 'children'> {
   children: string;

@@ -43,7 +43,8 @@ export function penColour(pen: Pen, palette: Palette): string {
 export function paintOf({ pen, paint }: ScenePath, palette: Palette): Paint {
   const colour = penColour(pen, palette);
   if (paint === 'wash') return { fill: colour, fillOpacity: 0.18 };
-  if (paint === 'solid') return { fill: colour, stroke: palette.onBright, strokeWidth: 1 };
+  const edge = pen === 'ink' ? colour : palette.onBright;
+  if (paint === 'solid') return { fill: colour, stroke: edge, strokeWidth: 1 };
   const { width, dash } = PENS[pen];
   return { fill: 'none', stroke: colour, strokeWidth: width, strokeDasharray: dash };
 }

@@ -11,7 +11,7 @@ import type { Tradeoff } from '@/lib/reflux/tradeoffs';
 import { decimal } from '@/lib/text/format';
 import { sentences } from '@/lib/text/message';
 import { gillilandWorking } from '@/lib/working/reflux';
-import { obstacleMessages } from '@/lib/working/verdict';
+import { countMessages, obstacleMessages } from '@/lib/working/verdict';
 import { Row, Stack } from '@/ui/Flex';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
@@ -35,11 +35,14 @@ function Fact({ name, value, opens }: { name: string; value: number | null; open
 export function CandidateDetail({ column, row }: { column: Column; row: Tradeoff }) {
   const t = useTranslate();
   const calculation = calculationAt(column, row.R);
-  const obstacles = obstacleMessages(calculation).concat(offChartMessage(calculation) ?? []);
+  const notes =
+    row.totalStages === null
+      ? obstacleMessages(calculation).concat(offChartMessage(calculation) ?? [])
+      : countMessages(row.totalStages, column.options);
   return (
     <Stack>
       <Chart testID="mini-chart" diagram={columnDiagram(calculation, t)} maxWidth={280} />
-      {obstacles.length > 0 && <Text variant="small">{sentences(obstacles, t)}</Text>}
+      <Text variant="small">{sentences(notes, t)}</Text>
       <Stack gap="none">
         <Fact name={t('reflux.saved')} value={row.stagesSaved} />
         <Fact name={t('reflux.added')} value={row.vapourAdded} />

@@ -43,7 +43,7 @@ const useStyles = themedStyles((palette) => ({
     left: 0,
     right: 0,
     height: DOCK_HEIGHT,
-    paddingRight: SPACE.hair,
+    paddingHorizontal: SPACE.hair,
     borderTopWidth: OUTLINE,
     borderBottomWidth: OUTLINE,
     borderColor: palette.outline,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useArrowKeys } from '@/hooks/useDesktopInput';
 import { useIsWide } from '@/hooks/useIsWide';
-import { useMeasuredSize } from '@/hooks/useMeasuredSize';
+import { CHART_INSET, useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { extentOf, useReveal } from '@/hooks/useReveal';
 import type { Calculation } from '@/lib/calculation';
 import { feel } from '@/lib/device/haptics';
@@ -18,7 +18,7 @@ import { LinesCard } from './LinesCard';
 import { neighbourStage, type SelectionProps } from './selection';
 import { StageTable } from './StageTable';
 
-const MIN_CHART_SIDE = 300;
+const MIN_CHART_SIDE = 240;
 const ROW_ROOM = TOUCH + SPACE.tight;
 
 interface Props extends Omit<SelectionProps, 'calculation'> {
@@ -80,7 +80,7 @@ export function ResultView(props: Props) {
       onShowEvidence={reveal}
     />
   ) : (
-    standIn?.(isWide ? tallest + CHART_TRIM : 0)
+    standIn?.(Math.min(maxSide, size.width - CHART_INSET) + CHART_TRIM)
   );
 
   return (

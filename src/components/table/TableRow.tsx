@@ -69,7 +69,7 @@ const useStyles = themedStyles((palette) => ({
     alignItems: 'center',
     alignContent: 'center',
     paddingLeft: SPACE.tight,
-    paddingVertical: SPACE.hair,
+    paddingVertical: 6,
   },
   headings: { paddingTop: 0 },
   marked: { backgroundColor: palette.well },

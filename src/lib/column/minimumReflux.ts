@@ -7,7 +7,7 @@ import type { Pinch, Point, RefluxLimit, Section, Separation } from './types';
  * The textbook pinch, where the q-line meets the curve. Rmin = (xD − y*) / (y* − x*) is taken as
  * (xD − zF) / (y* − x*) − q, which keeps its digits when the curve hugs the diagonal.
  */
-export function feedPinchOf(
+function feedPinchOf(
   equilibrium: Equilibrium,
   { zF, xD, q }: Pick<Separation, 'zF' | 'xD' | 'q'>
 ): Pinch {

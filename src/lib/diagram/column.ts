@@ -41,6 +41,7 @@ function steppedMarks(calculation: Calculation, selected: number | null, t: Tran
   const { spec, options, result } = calculation;
   const { stages, feedStage, balance } = result;
   const stage = stages[(selected ?? 0) - 1];
+  const { tangentPinch } = result.limit;
   const cascade = cascadeOf(spec, balance, options);
   // A real tray's corner lies under the equilibrium curve, and its number must clear that curve.
   const numbers = stageNumbers(stages, [selected, feedStage, stages.length]).map((number) => ({
@@ -50,6 +51,7 @@ function steppedMarks(calculation: Calculation, selected: number | null, t: Tran
   return [
     ...trayCurveMarks(cascade, t),
     staircaseMark(stages, 'staircase', t('chart.staircase')),
+    ...(tangentPinch ? [dots('selection', [tangentPinch], 3, t('chart.blocked.nearMinimum'))] : []),
     ...(stage ? selectionMarks(stages, stage) : []),
     ...numbers,
   ];

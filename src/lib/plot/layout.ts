@@ -24,7 +24,9 @@ function axesScene(frame: Frame, { xName, yName }: Diagram): Pick<Scene, 'paths'
   for (const { value, text } of frame.xTicks) {
     const { x } = toPixel(frame, { x: value, y: view.y0 });
     grid += segmentPath({ x, y: area.y0 }, { x, y: area.y1 + 3 });
-    if (x + textWidth(text) / 2 <= frame.width) texts.push({ ...style, text, x, y: area.y1 + 15 });
+    // The last label gives way to the picture's edge.
+    const centre = Math.min(x, frame.width - textWidth(text) / 2);
+    texts.push({ ...style, text, x: centre, y: area.y1 + 15 });
   }
   for (const { value, text } of frame.yTicks) {
     const { y } = toPixel(frame, { x: view.x0, y: value });

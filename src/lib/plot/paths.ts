@@ -7,7 +7,7 @@ import { clamp, contains, type Viewport } from './viewport';
 
 const at = ({ x, y }: Point) => `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
 
-export function polygonPath(corners: readonly Point[]): string {
+function polygonPath(corners: readonly Point[]): string {
   return `M${corners.map(at).join('L')}Z`;
 }
 

@@ -11,7 +11,7 @@ import { type Message, message } from '../text/message';
 import type { LineName } from '../working/lines';
 import type { Given } from './types';
 
-export const LINE_KINDS = { rectLine: 'rect', stripLine: 'strip', qLine: 'q' } as const;
+const LINE_KINDS = { rectLine: 'rect', stripLine: 'strip', qLine: 'q' } as const;
 
 /** Something that an exercise can state: a quantity, a line's equation, or a feed state by name. */
 export type GivenKind = Quantity | keyof typeof LINE_KINDS | 'feedState';

@@ -10,7 +10,7 @@ export interface CurveSource {
   options: ColumnOptions;
 }
 
-export function neighboursRemark(table: EquilibriumTable, x: number): Entry {
+function neighboursRemark(table: EquilibriumTable, x: number): Entry {
   const [below, above] = measuredCurve(table).neighbours(x);
   return remark('working.neighbours', { below: pointText(below), above: pointText(above) });
 }

@@ -6,7 +6,7 @@ import { linesOf } from './cells';
 import { type Layout, layoutsOf, Refusal } from './series';
 import { variablesOf } from './variables';
 
-export const MAX_POINTS = 500;
+const MAX_POINTS = 500;
 const MIN_POINTS = 3;
 /** Many times what 500 points take, and little enough to refuse at once. */
 const MAX_CHARACTERS = 100_000;
