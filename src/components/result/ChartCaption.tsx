@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { useTranslate } from '@/hooks/useTranslate';
 import { offChartMessage } from '@/lib/diagram/crossings';
+import { stageAt } from '@/lib/diagram/steps';
 import { composition } from '@/lib/text/format';
 import { Row } from '@/ui/Flex';
 import { Icon } from '@/ui/Icon';
@@ -19,7 +20,7 @@ interface Props extends Omit<SelectionProps, 'onSelect'> {
 export function ChartCaption({ calculation, selected, onShowEvidence }: Props) {
   const t = useTranslate();
   const { stages } = calculation.result;
-  const stage = stages[(selected ?? 0) - 1];
+  const stage = stageAt(stages, selected);
 
   if (!stage) {
     const hint = stages.length > 0 ? 'chart.hint' : 'chart.noSteps';

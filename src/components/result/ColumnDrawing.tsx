@@ -3,6 +3,7 @@ import Svg, { Circle, Path, Rect, Text } from 'react-native-svg';
 import { usePalette } from '@/hooks/useTheme';
 import type { Calculation } from '@/lib/calculation';
 import { type Stage, stageRole } from '@/lib/column';
+import { stageAt } from '@/lib/diagram/steps';
 import { fontOf } from '@/ui/typeface';
 
 const SHELL = { left: 30, width: 36, top: 34, height: 164 };
@@ -41,7 +42,7 @@ export function ColumnDrawing({ calculation: { options, result }, selected }: Pr
   const feed = stages.find(({ isFeed }) => isFeed);
   const feedLevel = feed ? levelOf(feed) : SHELL.top + SHELL.height / 2;
   const feedEnd = !feed || trays.includes(feed) ? SHELL.left - 1 : 47;
-  const marked = stages[(selected ?? 0) - 1];
+  const marked = stageAt(stages, selected);
   const markedRole = marked && stageRole(marked, options);
 
   const ink = { stroke: palette.ink, strokeWidth: 2, strokeLinejoin: 'round' } as const;

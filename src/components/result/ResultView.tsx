@@ -7,6 +7,7 @@ import { CHART_INSET, useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { extentOf, useReveal } from '@/hooks/useReveal';
 import type { Calculation } from '@/lib/calculation';
 import { feel } from '@/lib/device/haptics';
+import { stageAt } from '@/lib/diagram/steps';
 import { SPACE, TOUCH } from '@/theme';
 import { Scroller } from '@/ui/Scroller';
 
@@ -49,7 +50,7 @@ export function ResultView(props: Props) {
   const lagging = useDeferredValue(calculation, null);
   const details = calculation && lagging;
   const count = calculation?.result.stages.length ?? 0;
-  const selected = calculation?.result.stages[(props.selected ?? 0) - 1]?.n ?? null;
+  const selected = stageAt(calculation?.result.stages ?? [], props.selected)?.n ?? null;
   const opened = useDeferredValue(selected);
   const isDocked = canDock && selected !== null && vacated !== null;
 

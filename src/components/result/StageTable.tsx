@@ -7,6 +7,7 @@ import type { ColumnLooks } from '@/components/table/sizedColumns';
 import { Entries } from '@/components/working/Entries';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { Stage } from '@/lib/column';
+import { stageAt } from '@/lib/diagram/steps';
 import { stageColumns } from '@/lib/report/stageTable';
 import { stageEntries, stageTitle } from '@/lib/working/stage';
 import { Card } from '@/ui/Card';
@@ -26,7 +27,7 @@ interface Props extends SelectionProps {
 export function StageTable({ calculation, selected, onSelect, evidenceRef, ref }: Props) {
   const t = useTranslate();
   const { options, result } = calculation;
-  const stage = result.stages[(selected ?? 0) - 1];
+  const stage = stageAt(result.stages, selected);
   return (
     <Card
       tight

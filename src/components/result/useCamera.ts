@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { Stage } from '@/lib/column';
-import { closeUpOf } from '@/lib/diagram/steps';
+import { closeUpOf, stageAt } from '@/lib/diagram/steps';
 import { contains, UNIT_SQUARE, type Viewport } from '@/lib/plot/viewport';
 
 /** Follows the selected stage, or stays where it was put while `stage` was selected. */
@@ -11,7 +11,7 @@ export function useCamera(stages: readonly Stage[], selected: number | null, fol
   const [camera, setCamera] = useState<Camera>(
     follows ? 'follow' : { view: UNIT_SQUARE, stage: null }
   );
-  const stage = stages[(selected ?? 0) - 1];
+  const stage = stageAt(stages, selected);
   const closeUp = stage ? closeUpOf(stages, stage) : UNIT_SQUARE;
   // A stage that is selected while out of view brings the camera to it.
   const isPlaced =

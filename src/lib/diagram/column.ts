@@ -13,7 +13,7 @@ import { composition, decimal, pointText } from '../text/format';
 import type { Translate } from '../text/message';
 import { blockingPoints } from './crossings';
 import { equilibriumMarks, onDiagonal, squareDiagram, targetMarks } from './square';
-import { selectionMarks, stageNumbers, staircaseMark } from './steps';
+import { selectionMarks, stageAt, stageNumbers, staircaseMark } from './steps';
 
 /** The q-line and the two operating lines. */
 export function lineMarks({ zF, xD, xB }: Spec, { lines, limit }: Result, t: Translate): Mark[] {
@@ -40,7 +40,7 @@ export function trayCurveMarks(cascade: Cascade, t: Translate): Mark[] {
 function steppedMarks(calculation: Calculation, selected: number | null, t: Translate): Mark[] {
   const { spec, options, result } = calculation;
   const { stages, feedStage, balance } = result;
-  const stage = stages[(selected ?? 0) - 1];
+  const stage = stageAt(stages, selected);
   const { tangentPinch } = result.limit;
   const cascade = cascadeOf(spec, balance, options);
   // A real tray's corner lies under the equilibrium curve, and its number must clear that curve.

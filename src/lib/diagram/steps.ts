@@ -7,6 +7,11 @@ import { squareAbout, type Viewport } from '../plot/viewport';
 /** What a staircase is drawn from. */
 export type Tread = Pick<Stage, 'n' | 'yIn' | 'x' | 'yNext'>;
 
+/** Stage n, counted from 1. Nothing for no number, or for one past the last stage. */
+export function stageAt<T extends Tread>(stages: readonly T[], n: number | null): T | undefined {
+  return n === null ? undefined : stages[n - 1];
+}
+
 /** Where a step starts, turns and ends. The first starts, and the last ends, on the diagonal. */
 export function stepCorners(stages: readonly Tread[], stage: Tread): [Point, Point, Point] {
   const { n, yIn, x, yNext } = stage;
@@ -24,7 +29,7 @@ export function staircaseMark(stages: readonly Tread[], pen: Pen, name: string):
 
 /** Stage numbers, with those of `first` placed before the rest. */
 export function stageNumbers(stages: readonly Tread[], first: (number | null)[] = []): LabelMark[] {
-  const leading = first.flatMap((n) => stages[(n ?? 0) - 1] ?? []);
+  const leading = first.flatMap((n) => stageAt(stages, n) ?? []);
   return [...new Set([...leading, ...stages])].map(({ n, x, yIn }) =>
     label('ink', { x, y: yIn }, String(n), ['nw'])
   );
