@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import type { FeedState } from '@/lib/column';
 import { valuesInUse } from '@/lib/input/spec';
 import { blankGiven, FEED_STATES, type GivenKind } from '@/lib/problem/catalogue';
-import type { Solution } from '@/lib/problem/judge';
+import type { ProblemReading } from '@/lib/problem/reading';
 import type { Given } from '@/lib/problem/types';
 import { valueFormat } from '@/lib/stored/format';
 import { givensSchema } from '@/lib/stored/schemas';
@@ -16,8 +16,8 @@ export const useProblem = autosavedStore(
   valueFormat(v.object({ givens: givensSchema }), { givens: [] })
 );
 
-export function filledGivens(): Given[] {
-  return useProblem.getState().givens.filter(({ text }) => text.trim() !== '');
+export function filledGivens(givens: readonly Given[]): Given[] {
+  return givens.filter(({ text }) => text.trim() !== '');
 }
 
 export function replaceGivens(givens: Given[]): void {
@@ -50,6 +50,6 @@ export function chooseFeedState(state: FeedState): void {
 }
 
 /** Sends the values that fit together exactly, so that the Workbench's flows match its six. */
-export function sendToWorkbench({ derivation: { values, options } }: Solution): void {
-  fillDraft(valuesInUse(values, options), { givens: filledGivens(), values });
+export function sendToWorkbench({ givens, derivation: { values, options } }: ProblemReading): void {
+  fillDraft(valuesInUse(values, options), { givens: filledGivens(givens), values });
 }

@@ -3,7 +3,7 @@ import { holdsInputs, thaw } from '@/lib/worksheet/freezing';
 import type { Worksheet } from '@/lib/worksheet/schema';
 
 import { EMPTY_DRAFT, useDraft } from './draft';
-import { filledGivens, replaceGivens } from './problem';
+import { filledGivens, replaceGivens, useProblem } from './problem';
 import { worksheets } from './worksheets';
 
 function hasUnsavedDraft(saved: readonly Worksheet[]): boolean {
@@ -14,7 +14,7 @@ function hasUnsavedDraft(saved: readonly Worksheet[]): boolean {
 }
 
 function hasUnsavedProblem(saved: readonly Worksheet[]): boolean {
-  const givens = filledGivens();
+  const givens = filledGivens(useProblem.getState().givens);
   const text = JSON.stringify(givens);
   return (
     givens.length > 0 && !saved.some(({ problem }) => JSON.stringify(problem?.givens) === text)

@@ -1,3 +1,6 @@
+import { readProblem } from '@/lib/problem/reading';
+import { replaceGivens, sendToWorkbench } from '@/state/problem';
+
 import { stored } from '../standIns/storage';
 import { BENZENE_TOLUENE, TEXTBOOK } from '../support/columns';
 import { launch, saveAs, shows, tap, textOf, type, valueOf } from './app';
@@ -38,6 +41,13 @@ test('a problem stays attached under an option only while it leads to the same s
   await type({ table: `${BENZENE_TOLUENE.x}\n${BENZENE_TOLUENE.y}` });
   await tap('use-table');
   expect(stored('draft').problem).toBeNull();
+});
+
+test('Send attaches the givens that its values came from, even if typing has gone on', () => {
+  const givens = [{ kind: 'R', text: '2', unit: '' }];
+  replaceGivens([{ kind: 'R', text: '2.5', unit: '' }]);
+  sendToWorkbench(readProblem(givens, {}));
+  expect(stored('draft')).toMatchObject({ fields: { R: '2' }, problem: { givens } });
 });
 
 test('Murphree trays under a partial condenser are named beside the result', async () => {

@@ -12,6 +12,8 @@ import { solveProblem } from './solver';
 import type { Given } from './types';
 
 export interface ProblemReading extends Solution {
+  /** The givens that were read. */
+  givens: readonly Given[];
   /** The given that states each typed quantity. */
   stated: Map<Quantity, Given>;
   /** What is wrong with a given on its own, by its kind. */
@@ -47,7 +49,7 @@ export function readProblem(givens: readonly Given[], options: ColumnOptions): P
     const state = message(`feedState.${feedStateOf(q)}`);
     errors.feedState = message('problem.otherState', { q: decimal(q), state });
   }
-  return { ...solution, stated, errors };
+  return { ...solution, givens, stated, errors };
 }
 
 /** The column that the givens settle, feasible or not. Null until they settle all six. */
